@@ -1,0 +1,54 @@
+"""Dates, times and amounts in the reader's conventions."""
+
+from datetime import datetime
+from decimal import Decimal
+from zoneinfo import ZoneInfo
+
+from babel import Locale, dates, localedata, numbers
+
+from calendula.localization.language import Language
+
+# CLDR's bare `en` and `pt` follow the conventions of the United States and Brazil.
+DEFAULT_LOCALES = {Language.EN: "en_GB", Language.PT: "pt_PT"}
+
+
+def select_locale(language: Language, country: str | None) -> Locale:
+    regional_identifier = f"{language}_{country}"
+    if localedata.exists(regional_identifier):
+        return Locale.parse(regional_identifier)
+    return Locale.parse(DEFAULT_LOCALES.get(language, language.value))
+
+
+def convert_to_major_units(cents: int, currency: str) -> Decimal:
+    """Scale `cents` by the minor unit of `currency`: 6000 is 60.00 EUR, 6000 JPY or 6.000 KWD."""
+    return Decimal(cents).scaleb(-numbers.get_currency_precision(currency))
+
+
+class Formatter:
+    """Formats values in `language` as written in `country`, and instants in `timezone`."""
+
+    def __init__(self, language: Language, country: str | None, timezone: str) -> None:
+        self.locale = select_locale(language, country)
+        self.timezone = ZoneInfo(timezone)
+
+    def format_date(self, instant: datetime) -> str:
+        """Example: 14 January 2027."""
+        return dates.format_date(instant.astimezone(self.timezone), "long", self.locale)
+
+    def format_full_date(self, instant: datetime) -> str:
+        """Example: Thursday, 14 January 2027."""
+        return dates.format_date(instant.astimezone(self.timezone), "full", self.locale)
+
+    def format_short_date(self, instant: datetime) -> str:
+        """Example: Thu 14 Jan."""
+        return dates.format_skeleton("MMMEd", instant, self.timezone, locale=self.locale)
+
+    def format_time(self, instant: datetime) -> str:
+        return dates.format_time(instant, "short", self.timezone, self.locale)
+
+    def format_timezone_city(self) -> str:
+        return dates.get_timezone_location(self.timezone, self.locale, return_city=True)
+
+    def format_money(self, cents: int, currency: str) -> str:
+        amount = convert_to_major_units(cents, currency)
+        return numbers.format_currency(amount, currency, locale=self.locale)
