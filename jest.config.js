@@ -1,0 +1,32 @@
+const UNTRANSPILED_PACKAGE_PREFIXES = [
+  'react-native',
+  '@react-native',
+  'expo',
+  '@expo',
+  'standard-navigation',
+  'nativewind',
+  '@gorhom',
+  '@shopify/flash-list',
+];
+
+function createProject(platform) {
+  const preset = require(`jest-expo/${platform}/jest-preset`);
+  return {
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    resolver: 'react-native-worklets/jest/resolver',
+    testMatch: ['**/__tests__/**/*.test.ts?(x)'],
+    modulePathIgnorePatterns: ['<rootDir>/server/', '<rootDir>/.*/dist/_expo/'],
+    setupFiles: ['<rootDir>/test/setup/nativeModules.ts'],
+    setupFilesAfterEnv: ['<rootDir>/test/setup/lifecycle.ts'],
+    transformIgnorePatterns: [
+      `/node_modules/(?!(${UNTRANSPILED_PACKAGE_PREFIXES.join('|')}))`,
+      ...preset.transformIgnorePatterns.slice(1),
+    ],
+  };
+}
+
+module.exports = {
+  projects: [createProject('ios'), createProject('android')],
+  testTimeout: 30_000,
+};
