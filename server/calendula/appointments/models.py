@@ -1,0 +1,89 @@
+from datetime import datetime, timedelta
+from enum import StrEnum, auto
+from uuid import UUID
+
+from sqlalchemy import CheckConstraint, Index, String, UniqueConstraint, text
+from sqlalchemy.orm import Mapped, mapped_column
+
+from calendula.database import OwnedRecord, build_owned_foreign_key
+from calendula.encryption import EncryptedText
+from calendula.localization.language import Language
+from calendula.tokens import generate_token
+
+# Gives range queries a lower bound on `starts_at`.
+MAX_APPOINTMENT_DURATION = timedelta(hours=24)
+
+
+class AppointmentStatus(StrEnum):
+    BOOKED = auto()
+    COMPLETED = auto()
+    CANCELLED = auto()
+    NO_SHOW = auto()
+
+
+class AppointmentSource(StrEnum):
+    APP = auto()
+    ONLINE = auto()
+
+
+class UnseenChange(StrEnum):
+    BOOKED = auto()
+    CANCELLED = auto()
+    RESCHEDULED = auto()
+
+
+class Appointment(OwnedRecord):
+    __tablename__ = "appointments"
+    __table_args__ = (
+        UniqueConstraint("practitioner_id", "id"),
+        build_owned_foreign_key("client_id", "clients"),
+        build_owned_foreign_key("service_id", "services"),
+        build_owned_foreign_key("series_id", "series"),
+        CheckConstraint(
+            "ends_at > starts_at AND ends_at - starts_at <= interval '24 hours'", name="duration"
+        ),
+        CheckConstraint("price_cents >= 0", name="price"),
+        Index(None, "practitioner_id", "starts_at"),
+        Index(None, "client_id", "starts_at"),
+        Index(None, "service_id"),
+        Index(None, "series_id", postgresql_where=text("series_id IS NOT NULL")),
+        Index(
+            "appointments_unseen_idx",
+            "practitioner_id",
+            postgresql_where=text("unseen_change IS NOT NULL"),
+        ),
+        Index(
+            "appointments_pending_reminder_idx",
+            "starts_at",
+            postgresql_where=text(
+                "status = 'booked' AND reminder_enabled AND reminder_queued_at IS NULL"
+            ),
+        ),
+    )
+
+    client_id: Mapped[UUID]
+    service_id: Mapped[UUID]
+    series_id: Mapped[UUID | None]
+    series_index: Mapped[int | None]
+    starts_at: Mapped[datetime]
+    ends_at: Mapped[datetime]
+    status: Mapped[AppointmentStatus] = mapped_column(default=AppointmentStatus.BOOKED)
+    source: Mapped[AppointmentSource] = mapped_column(default=AppointmentSource.APP)
+    notes: Mapped[str | None] = mapped_column(EncryptedText)
+    cancel_reason: Mapped[str | None] = mapped_column(EncryptedText)
+    cancel_token: Mapped[str | None] = mapped_column(unique=True, default=generate_token)
+    price_cents: Mapped[int]
+    currency: Mapped[str] = mapped_column(String(3))
+    booked_name: Mapped[str | None]
+    booked_phone: Mapped[str | None]
+    language: Mapped[Language | None]
+    unseen_change: Mapped[UnseenChange | None]
+    ics_sequence: Mapped[int] = mapped_column(default=0)
+    # When `starts_at` was last set, by creation or by a move.
+    scheduled_at: Mapped[datetime]
+    reminder_enabled: Mapped[bool] = mapped_column(default=True)
+    reminder_queued_at: Mapped[datetime | None]
+    reminder_sent_at: Mapped[datetime | None]
+    email_failed: Mapped[bool] = mapped_column(default=False)
+    created_at: Mapped[datetime]
+    updated_at: Mapped[datetime]

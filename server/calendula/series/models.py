@@ -1,0 +1,26 @@
+from datetime import datetime
+from uuid import UUID
+
+from sqlalchemy import UniqueConstraint
+from sqlalchemy.orm import Mapped, mapped_column
+
+from calendula.database import OwnedRecord, build_owned_foreign_key
+
+
+class Series(OwnedRecord):
+    __tablename__ = "series"
+    __table_args__ = (
+        UniqueConstraint("practitioner_id", "id"),
+        build_owned_foreign_key("client_id", "clients"),
+        build_owned_foreign_key("service_id", "services"),
+    )
+
+    client_id: Mapped[UUID] = mapped_column(index=True)
+    service_id: Mapped[UUID]
+    interval_weeks: Mapped[int]
+    anchor_starts_at: Mapped[datetime]
+    anchor_ends_at: Mapped[datetime]
+    anchor_index: Mapped[int] = mapped_column(default=0)
+    next_index: Mapped[int]
+    extension_declined: Mapped[bool] = mapped_column(default=False)
+    created_at: Mapped[datetime]
