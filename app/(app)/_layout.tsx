@@ -1,0 +1,30 @@
+import { Stack } from 'expo-router';
+import type { ReactElement } from 'react';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+
+import { OverlayHost } from '@/components/shell/OverlayHost';
+import { PracticeGate } from '@/components/shell/PracticeGate';
+import { STACK_SCREEN_OPTIONS } from '@/constants/navigation';
+
+/** A page opened by a deep link has the tabs beneath it. */
+export const unstable_settings = { anchor: '(tabs)' };
+
+export default function SignedInLayout(): ReactElement {
+  return (
+    <PracticeGate>
+      <OverlayHost>
+        {/* Measures the insets again: under the connection banner the top inset is zero. */}
+        <SafeAreaProvider>
+          <Stack screenOptions={STACK_SCREEN_OPTIONS}>
+            <Stack.Screen name="(tabs)" />
+            <Stack.Screen name="(pages)" />
+            <Stack.Screen
+              name="(modals)"
+              options={{ presentation: 'fullScreenModal', animation: 'slide_from_bottom' }}
+            />
+          </Stack>
+        </SafeAreaProvider>
+      </OverlayHost>
+    </PracticeGate>
+  );
+}

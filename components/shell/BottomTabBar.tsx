@@ -1,0 +1,67 @@
+import { router } from 'expo-router';
+import type { BottomTabBarProps } from 'expo-router/js-tabs';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Pressable, View } from 'react-native';
+
+import { Icon, type IconName } from '@/components/ui/Icon';
+import { Text } from '@/components/ui/Text';
+import { shadows } from '@/constants/tokens';
+
+type TabName = 'agenda' | 'clients' | 'payments' | 'practice';
+
+/** The bar reaches up by this much over the screen, whose content shows in its rounded corners. */
+const OVERLAP = 20;
+const MIN_BOTTOM_PADDING = 10;
+
+export function BottomTabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
+  const { t } = useTranslation();
+
+  function renderTab(name: TabName, icon: IconName): ReactElement {
+    const isSelected = state.routes[state.index]?.name === name;
+    const label = t(`common.tabs.${name}`);
+    return (
+      <Pressable
+        role="tab"
+        aria-label={label}
+        aria-selected={isSelected}
+        onPress={() => navigation.navigate(name)}
+        className={`min-h-[54px] flex-1 items-center gap-0.5 pt-3 active:opacity-50 ${isSelected ? '' : 'opacity-75'}`}
+      >
+        <Icon name={icon} size={22} />
+        <Text
+          variant="caption"
+          weight={isSelected ? 'bold' : 'medium'}
+          numberOfLines={1}
+          adjustsFontSizeToFit
+        >
+          {label}
+        </Text>
+      </Pressable>
+    );
+  }
+
+  return (
+    <View
+      className="flex-row rounded-t-sheet bg-primary px-1"
+      style={{
+        marginTop: -OVERLAP,
+        paddingBottom: Math.max(insets.bottom, MIN_BOTTOM_PADDING),
+        boxShadow: shadows.bar,
+      }}
+    >
+      {renderTab('agenda', 'calendar')}
+      {renderTab('clients', 'users')}
+      <Pressable
+        role="button"
+        aria-label={t('common.tabs.newAppointment')}
+        onPress={() => router.push('/new-appointment')}
+        className="mx-1 -mt-4 h-[60px] w-[60px] items-center justify-center rounded-full border-4 border-primary bg-foreground active:bg-inverse-raised"
+      >
+        <Icon name="plus" size={26} color="primary" />
+      </Pressable>
+      {renderTab('payments', 'credit-card')}
+      {renderTab('practice', 'briefcase')}
+    </View>
+  );
+}

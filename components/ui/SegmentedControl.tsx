@@ -1,0 +1,49 @@
+import type { ReactElement } from 'react';
+import { Pressable, View } from 'react-native';
+
+import { Text } from '@/components/ui/Text';
+
+interface SegmentedControlProps<Value> {
+  label: string;
+  options: readonly { value: Value; label: string }[];
+  value: Value;
+  onChange: (value: Value) => void;
+}
+
+export function SegmentedControl<Value extends string>({
+  label,
+  options,
+  value,
+  onChange,
+}: SegmentedControlProps<Value>): ReactElement {
+  return (
+    <View
+      role="radiogroup"
+      aria-label={label}
+      className="flex-row rounded-full bg-surface-sunken p-[3px]"
+    >
+      {options.map((option) => {
+        const isSelected = option.value === value;
+        return (
+          <Pressable
+            key={option.value}
+            role="radio"
+            aria-checked={isSelected}
+            hitSlop={{ top: 5, bottom: 5 }}
+            onPress={() => onChange(option.value)}
+            className={`min-h-[34px] flex-1 items-center justify-center rounded-full px-2 py-1 active:opacity-70 ${isSelected ? 'bg-surface' : ''}`}
+          >
+            <Text
+              variant="secondary"
+              weight={isSelected ? 'semibold' : 'medium'}
+              color={isSelected ? 'foreground' : 'muted'}
+              className="text-center"
+            >
+              {option.label}
+            </Text>
+          </Pressable>
+        );
+      })}
+    </View>
+  );
+}
