@@ -46,3 +46,14 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
 
 // The entry points load the icon font before the first render.
 jest.mock('expo-font', () => ({ ...jest.requireActual('expo-font'), isLoaded: () => true }));
+
+// A test sets another device with `jest.mocked(getLocales).mockReturnValue(...)`.
+jest.mock('expo-localization', () => {
+  const getLocales = jest.fn(() => [
+    { languageTag: 'en-GB', languageCode: 'en', regionCode: 'GB', currencyCode: 'GBP' },
+  ]);
+  const getCalendars = jest.fn(() => [
+    { calendar: 'gregory', timeZone: 'Europe/London', uses24hourClock: true, firstWeekday: 2 },
+  ]);
+  return { getLocales, getCalendars, useLocales: getLocales, useCalendars: getCalendars };
+});
