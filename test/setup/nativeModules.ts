@@ -57,3 +57,6 @@ jest.mock('expo-localization', () => {
   ]);
   return { getLocales, getCalendars, useLocales: getLocales, useCalendars: getCalendars };
 });
+
+// `FakeApi` serves the event stream through it.
+jest.mock('expo/fetch', () => ({ fetch: jest.fn() }));
