@@ -5,6 +5,7 @@ from uuid import UUID
 from sqlalchemy import CheckConstraint, Index, String, UniqueConstraint, text
 from sqlalchemy.orm import Mapped, mapped_column
 
+from calendula.availability.intervals import Interval
 from calendula.database import OwnedRecord, build_owned_foreign_key
 from calendula.encryption import EncryptedText
 from calendula.localization.language import Language
@@ -19,6 +20,9 @@ class AppointmentStatus(StrEnum):
     COMPLETED = auto()
     CANCELLED = auto()
     NO_SHOW = auto()
+
+
+OCCUPYING_STATUSES = (AppointmentStatus.BOOKED, AppointmentStatus.COMPLETED)
 
 
 class AppointmentSource(StrEnum):
@@ -87,3 +91,11 @@ class Appointment(OwnedRecord):
     email_failed: Mapped[bool] = mapped_column(default=False)
     created_at: Mapped[datetime]
     updated_at: Mapped[datetime]
+
+    @property
+    def interval(self) -> Interval:
+        return Interval(self.starts_at, self.ends_at)
+
+    @property
+    def occupies_time(self) -> bool:
+        return self.status in OCCUPYING_STATUSES

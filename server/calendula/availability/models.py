@@ -3,6 +3,8 @@ import datetime as dt
 from sqlalchemy import CheckConstraint, Index
 from sqlalchemy.orm import Mapped
 
+from calendula.availability.intervals import Interval
+from calendula.availability.wall_clock import TimeRange
 from calendula.database import OwnedRecord
 
 
@@ -26,6 +28,10 @@ class ExtraHours(OwnedRecord):
     start_time: Mapped[dt.time]
     end_time: Mapped[dt.time]
 
+    @property
+    def time_range(self) -> TimeRange:
+        return TimeRange(self.start_time, self.end_time)
+
 
 class TimeOff(OwnedRecord):
     __tablename__ = "time_off"
@@ -37,3 +43,7 @@ class TimeOff(OwnedRecord):
     starts_at: Mapped[dt.datetime]
     ends_at: Mapped[dt.datetime]
     label: Mapped[str | None]
+
+    @property
+    def interval(self) -> Interval:
+        return Interval(self.starts_at, self.ends_at)
