@@ -40,6 +40,13 @@ class ErrorCode(StrEnum):
     PRACTICE_DETAILS_REQUIRED = auto()
     RECEIPT_UNAVAILABLE = auto()
 
+    IMPORT_EMPTY_FILE = auto()
+    IMPORT_IMAGE_FILE = auto()
+    IMPORT_NAME_COLUMN_MISSING = auto()
+    IMPORT_SPREADSHEET_FILE = auto()
+    IMPORT_TOO_MANY_ROWS = auto()
+    IMPORT_UNSUPPORTED_FILE = auto()
+
 
 class FieldCode(StrEnum):
     CONSENT_REQUIRED = auto()
