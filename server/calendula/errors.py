@@ -17,7 +17,6 @@ class ErrorCode(StrEnum):
     SERVICE_UNAVAILABLE = auto()
     VALIDATION_FAILED = auto()
 
-    ALREADY_ONBOARDED = auto()
     EMAIL_TAKEN = auto()
     INVALID_CREDENTIALS = auto()
     INVALID_PASSWORD = auto()

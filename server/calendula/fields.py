@@ -117,6 +117,7 @@ OptionalNotes = Annotated[Notes | None, BLANK_AS_NONE]
 LookupKey = Annotated[str, StringConstraints(max_length=200), SINGLE_LINE]
 
 Cents = Annotated[int, Field(strict=True, ge=0, le=MAX_CENTS)]
+ReminderLeadHours = Annotated[int, Field(ge=1, le=14 * 24)]
 
 Instant = Annotated[
     datetime,

@@ -20,6 +20,10 @@ class AccessClaims:
     expires_at: datetime
 
 
+def _load_key(secret: SecretStr) -> jwt.Key:
+    return jwt.Key.from_secret(secret.get_secret_value(), _ALGORITHM)
+
+
 def encode_access_token(claims: AccessClaims, secret: SecretStr) -> str:
     payload = {
         "sub": str(claims.account_id),
@@ -27,15 +31,13 @@ def encode_access_token(claims: AccessClaims, secret: SecretStr) -> str:
         "jti": str(claims.refresh_token_id),
         "exp": claims.expires_at,
     }
-    return jwt.encode(payload, secret.get_secret_value(), _ALGORITHM)
+    return jwt.encode(payload, _load_key(secret), _ALGORITHM)
 
 
 def decode_access_token(token: str, secret: SecretStr, now: datetime) -> AccessClaims:
     try:
         # PyJWT would compare `exp` with the system clock instead of `now`.
-        payload = jwt.decode(
-            token, secret.get_secret_value(), [_ALGORITHM], options={"verify_exp": False}
-        )
+        payload = jwt.decode(token, _load_key(secret), [_ALGORITHM], options={"verify_exp": False})
     except jwt.InvalidTokenError:
         raise InvalidTokenError from None
     expires_at = datetime.fromtimestamp(payload["exp"], UTC)

@@ -36,12 +36,19 @@ class Identity:
     practitioner: Practitioner | None
 
 
-async def authenticate_request(
-    credentials: BearerCredentials, session: DatabaseSession, settings: AppSettings, now: Now
-) -> Identity:
+async def read_claims(
+    credentials: BearerCredentials, settings: AppSettings, now: Now
+) -> AccessClaims:
     if credentials is None:
         raise InvalidTokenError
-    claims = decode_access_token(credentials.credentials, settings.jwt_secret, now)
+    return decode_access_token(credentials.credentials, settings.jwt_secret, now)
+
+
+# Signed and unexpired, but possibly revoked: a route must also depend on `CurrentIdentity`.
+SignedClaims = Annotated[AccessClaims, Depends(read_claims)]
+
+
+async def authenticate_request(claims: SignedClaims, session: DatabaseSession) -> Identity:
     result = await session.execute(
         _IDENTITY_QUERY,
         {"session_id": claims.session_id, "refresh_token_id": claims.refresh_token_id},

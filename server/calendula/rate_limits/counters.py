@@ -96,3 +96,11 @@ async def record_rate_limit_event(
             "now": now,
         },
     )
+
+
+async def clear_rate_limit(
+    session: AsyncSession, limit: RateLimit, subjects: Sequence[str]
+) -> None:
+    await session.execute(
+        delete(RateLimitEvent).where(RateLimitEvent.key_hash.in_(_hash_keys(limit, subjects)))
+    )

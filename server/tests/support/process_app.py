@@ -1,11 +1,12 @@
-"""The uvicorn factory of `ApiProcess`: production settings with the clock fixed at FIXED_NOW."""
+"""The uvicorn factory of `ApiProcess`: the production app with its clock fixed at FIXED_NOW."""
 
 import os
 
-from calendula.config import load_production_settings
-from calendula.main import create_app
+from calendula.main import create_production_app
 from tests.support.clock import FakeClock, parse_instant
 
 
 def create_process_app():
-    return create_app(load_production_settings(), FakeClock(parse_instant(os.environ["FIXED_NOW"])))
+    app = create_production_app()
+    app.state.clock = FakeClock(parse_instant(os.environ["FIXED_NOW"]))
+    return app
