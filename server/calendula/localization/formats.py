@@ -1,9 +1,10 @@
-"""Dates, times and amounts in the reader's conventions."""
+"""Dates, times, amounts and contact details in the reader's conventions."""
 
 from datetime import datetime
 from decimal import Decimal
 from zoneinfo import ZoneInfo
 
+import phonenumbers
 from babel import Locale, dates, localedata, numbers
 
 from calendula.localization.language import Language
@@ -22,6 +23,23 @@ def select_locale(language: Language, country: str | None) -> Locale:
 def convert_to_major_units(cents: int, currency: str) -> Decimal:
     """Scale `cents` by the minor unit of `currency`: 6000 is 60.00 EUR, 6000 JPY or 6.000 KWD."""
     return Decimal(cents).scaleb(-numbers.get_currency_precision(currency))
+
+
+def format_contact_lines(address: str | None, phone: str | None) -> list[str]:
+    """Return the lines of a practice's `address`, then its E.164 `phone` in readable groups."""
+    lines = address.splitlines() if address else []
+    if phone:
+        lines.append(_format_phone(phone))
+    return lines
+
+
+def _format_phone(phone: str) -> str:
+    try:
+        number = phonenumbers.parse(phone)
+    except phonenumbers.NumberParseException:
+        # The E.164 form also admits country codes that are not assigned.
+        return phone
+    return phonenumbers.format_number(number, phonenumbers.PhoneNumberFormat.INTERNATIONAL)
 
 
 class Formatter:

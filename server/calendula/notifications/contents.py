@@ -2,11 +2,12 @@
 
 from datetime import datetime
 from enum import StrEnum
-from typing import Annotated, Literal
+from typing import Annotated, Literal, Self
 from uuid import UUID
 
 from pydantic import BaseModel, Field, TypeAdapter
 
+from calendula.appointments.models import Appointment
 from calendula.localization.language import Language
 
 
@@ -28,6 +29,16 @@ class Occurrence(BaseModel):
     sequence: int
     cancel_token: str | None
 
+    @classmethod
+    def from_appointment(cls, appointment: Appointment) -> Self:
+        return cls(
+            appointment_id=appointment.id,
+            starts_at=appointment.starts_at,
+            ends_at=appointment.ends_at,
+            sequence=appointment.ics_sequence,
+            cancel_token=appointment.cancel_token,
+        )
+
 
 class ClientEmailContent(BaseModel):
     type: Literal["client"] = "client"
@@ -45,6 +56,7 @@ class PractitionerNoticeContent(BaseModel):
     change: AppointmentChange
     client_name: str
     service_name: str
+    service_location: str | None
     occurrence: Occurrence
     previous_starts_at: datetime | None
 

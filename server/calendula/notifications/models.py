@@ -24,7 +24,14 @@ class EmailStatus(StrEnum):
     DISCARDED = auto()
 
 
+class DevicePlatform(StrEnum):
+    IOS = auto()
+    ANDROID = auto()
+
+
 class OutboxEmail(Base):
+    """An email to send. `content` is erased when `status` leaves `queued`."""
+
     __tablename__ = "outbox_emails"
     __table_args__ = (Index(None, "next_attempt_at", postgresql_where=text("status = 'queued'")),)
 
@@ -51,4 +58,4 @@ class DeviceToken(OwnedRecord):
         ForeignKey("auth_sessions.id", ondelete="CASCADE"), index=True
     )
     push_token: Mapped[str] = mapped_column(unique=True)
-    platform: Mapped[str]
+    platform: Mapped[DevicePlatform]

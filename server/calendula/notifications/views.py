@@ -6,6 +6,7 @@ from dataclasses import dataclass
 from calendula.localization.catalogs import translate
 from calendula.localization.language import Language
 from calendula.notifications.contents import PasswordResetContent
+from calendula.notifications.ics import CalendarEvent
 from calendula.templating import Detail
 
 
@@ -49,6 +50,7 @@ class EmailView:
     timezone: str | None = None
     details: Sequence[Detail] = ()
     is_cancelled: bool = False
+    calendar_events: Sequence[CalendarEvent] = ()
 
 
 def build_password_reset_view(content: PasswordResetContent, public_url: str) -> EmailView:

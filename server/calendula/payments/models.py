@@ -52,6 +52,15 @@ class Payment(OwnedRecord):
     last4: Mapped[str | None] = mapped_column(String(4))
     receipt_year: Mapped[int | None]
     receipt_sequence: Mapped[int | None]
+    # A `ReceiptSnapshot`, stored at approval.
     receipt: Mapped[dict[str, Any] | None] = mapped_column(JSONB(none_as_null=True))
+    # A `ReceiptIssuer`, stored when the receipt is issued, which can be after the approval.
+    receipt_issuer: Mapped[dict[str, Any] | None] = mapped_column(JSONB(none_as_null=True))
     paid_at: Mapped[datetime]
     created_at: Mapped[datetime]
+
+    @property
+    def receipt_number(self) -> str | None:
+        if self.receipt_sequence is None:
+            return None
+        return f"{self.receipt_year}-{self.receipt_sequence:04d}"
