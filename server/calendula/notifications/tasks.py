@@ -1,0 +1,95 @@
+"""The Celery application. Its tasks carry no data: each one works through what is due."""
+
+import asyncio
+import logging
+from collections.abc import Awaitable, Callable
+from datetime import timedelta
+
+from celery import Celery, signals
+from sqlalchemy import text
+
+from calendula.clock import Clock, read_system_clock
+from calendula.config import Settings
+from calendula.database import (
+    SessionFactory,
+    build_driver_url,
+    create_database_engine,
+    create_session_factory,
+)
+from calendula.logs import configure_logging
+from calendula.models import load_metadata
+from calendula.notifications.delivery import deliver_due_emails, purge_finished_emails
+from calendula.notifications.reminders import queue_due_reminders
+
+DELIVERY_INTERVAL = timedelta(seconds=2)
+REMINDER_INTERVAL = timedelta(seconds=30)
+PURGE_INTERVAL = timedelta(minutes=10)
+
+Job = Callable[[SessionFactory], Awaitable[None]]
+
+
+def create_celery_app(settings: Settings, clock: Clock = read_system_clock) -> Celery:
+    load_metadata()
+    signals.setup_logging.connect(_configure_worker_logging)
+    app = Celery("calendula", broker=settings.broker_url or _build_database_broker_url(settings))
+    app.conf.update(
+        # The schedule has only intervals, so it needs no state file.
+        beat_scheduler="celery.beat:Scheduler",
+        # Keep reconnecting to the broker, however long it is unreachable.
+        broker_connection_max_retries=None,
+        task_ignore_result=True,
+        worker_enable_remote_control=False,
+        worker_pool="solo",
+    )
+
+    def schedule_job(name: str, interval: timedelta, job: Job) -> None:
+        def run_task() -> None:
+            asyncio.run(_run_job(settings, job))
+
+        task = app.task(run_task, name=name, shared=False)
+        # Runs that pile up behind a slow one expire, since the next run does their work.
+        app.add_periodic_task(interval, task.s(), expires=2 * interval.total_seconds())
+
+    schedule_job(
+        "deliver_emails",
+        DELIVERY_INTERVAL,
+        lambda session_factory: deliver_due_emails(session_factory, settings, clock),
+    )
+    schedule_job(
+        "queue_reminders",
+        REMINDER_INTERVAL,
+        lambda session_factory: queue_due_reminders(session_factory, clock()),
+    )
+    schedule_job(
+        "purge_emails",
+        PURGE_INTERVAL,
+        lambda session_factory: purge_finished_emails(session_factory, clock()),
+    )
+    if settings.broker_url is None:
+        schedule_job("purge_broker_messages", PURGE_INTERVAL, purge_broker_messages)
+    return app
+
+
+def _build_database_broker_url(settings: Settings) -> str:
+    return f"sqla+{build_driver_url(settings.database_url).render_as_string(hide_password=False)}"
+
+
+def _configure_worker_logging(**_: object) -> None:
+    configure_logging()
+    # At INFO, Celery logs three lines for each run.
+    logging.getLogger("celery").setLevel(logging.WARNING)
+
+
+async def _run_job(settings: Settings, job: Job) -> None:
+    """An async engine belongs to one event loop, and each run has its own."""
+    engine = create_database_engine(settings)
+    try:
+        await job(create_session_factory(engine))
+    finally:
+        await engine.dispose()
+
+
+async def purge_broker_messages(session_factory: SessionFactory) -> None:
+    """The PostgreSQL broker hides a consumed message and never deletes it."""
+    async with session_factory.begin() as session:
+        await session.execute(text("DELETE FROM kombu_message WHERE NOT visible"))
