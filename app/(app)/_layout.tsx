@@ -4,6 +4,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { OverlayHost } from '@/components/shell/OverlayHost';
 import { PracticeGate } from '@/components/shell/PracticeGate';
+import { ConnectionBanner } from '@/components/sync/ConnectionBanner';
 import { STACK_SCREEN_OPTIONS } from '@/constants/navigation';
 
 /** A page opened by a deep link has the tabs beneath it. */
@@ -13,6 +14,7 @@ export default function SignedInLayout(): ReactElement {
   return (
     <PracticeGate>
       <OverlayHost>
+        <ConnectionBanner />
         {/* Measures the insets again: under the connection banner the top inset is zero. */}
         <SafeAreaProvider>
           <Stack screenOptions={STACK_SCREEN_OPTIONS}>

@@ -1,0 +1,17 @@
+import type { ApiError } from '@/services/api/http';
+
+export interface DataResult<T> {
+  /** Undefined only while nothing is known. */
+  data: T | undefined;
+  /** Why `data` is undefined. Null while loading, and whenever `data` is known. */
+  error: ApiError | null;
+  /** Never rejects. */
+  refetch: () => Promise<unknown>;
+}
+
+export function createDataResult<T>(
+  data: T | undefined,
+  { error, refetch }: Omit<DataResult<unknown>, 'data'>,
+): DataResult<T> {
+  return { data, error: data === undefined ? error : null, refetch };
+}

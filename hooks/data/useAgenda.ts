@@ -1,0 +1,54 @@
+import { useQueries, useQuery } from '@tanstack/react-query';
+import { useMemo } from 'react';
+
+import { createDataResult, type DataResult } from '@/hooks/data/dataResult';
+import { useFilteredAppointments } from '@/hooks/data/useFilteredAppointments';
+import { usePractitioner } from '@/hooks/data/usePractitioner';
+import { useStableArray } from '@/hooks/useStableArray';
+import { getAppointmentsQuery, practitionerQuery } from '@/services/cache/queries';
+import type { Appointment } from '@/types/models';
+import { listMonthRanges } from '@/utils/appointmentFilter';
+import { addDays, addMonths, getMonthStart, toInstant, type LocalDate } from '@/utils/dates';
+import { mergeRecords } from '@/utils/projection';
+
+/**
+ * The appointments that intersect the dates `firstDate` to `lastDate` inclusive, earliest first,
+ * cancelled ones included.
+ */
+export function useAgendaRange(
+  firstDate: LocalDate,
+  lastDate: LocalDate,
+): DataResult<Appointment[]> {
+  const { timezone } = usePractitioner();
+  // While a timezone change is pending, the cached months still have the stored timezone's bounds.
+  const storedTimezone = useQuery(practitionerQuery).data?.timezone ?? timezone;
+  const range = useMemo(
+    () => ({
+      from: toInstant(firstDate, '00:00', timezone),
+      to: toInstant(addDays(lastDate, 1), '00:00', timezone),
+    }),
+    [firstDate, lastDate, timezone],
+  );
+  const queries = useMemo(
+    () => listMonthRanges(range, storedTimezone).map(getAppointmentsQuery),
+    [range, storedTimezone],
+  );
+  const months = useQueries({ queries });
+  const monthLists = useStableArray(months.map((month) => month.data));
+  const appointments = useMemo(
+    () =>
+      monthLists.every((list) => list !== undefined) ? mergeRecords(...monthLists) : undefined,
+    [monthLists],
+  );
+
+  return createDataResult(useFilteredAppointments(appointments, range), {
+    error: months.find((month) => month.error && !month.data)?.error ?? null,
+    refetch: () => Promise.all(months.map((month) => month.refetch())),
+  });
+}
+
+/** As `useAgendaRange`, for the calendar month that holds `date`. */
+export function useAgendaMonth(date: LocalDate): DataResult<Appointment[]> {
+  const monthStart = getMonthStart(date);
+  return useAgendaRange(monthStart, addDays(addMonths(monthStart, 1), -1));
+}

@@ -1,0 +1,134 @@
+import { hashKey, type QueryClient, type QueryKey } from '@tanstack/react-query';
+
+import { toApiError } from '@/services/api/http';
+import {
+  getCachedAppointments,
+  removeRecord,
+  storeAppointments,
+  storeRecord,
+} from '@/services/cache/cacheUpdates';
+import {
+  availabilityQuery,
+  clientsQuery,
+  extraHoursQuery,
+  fetchAppointments,
+  fetchData,
+  getAppointmentsQuery,
+  practitionerQuery,
+  servicesQuery,
+  timeOffQuery,
+} from '@/services/cache/queries';
+import {
+  getAppointmentListKey,
+  offlineQueryKeys,
+  queryKeyPrefixes,
+} from '@/services/cache/queryKeys';
+import { getNow } from '@/services/clock';
+import type { Appointment, ChangedResource, Client, Payment } from '@/types/models';
+import { listOfflineMonthRanges, type AppointmentFilter } from '@/utils/appointmentFilter';
+
+/** Fetches what must be readable offline and is missing or invalid, and drops other unused lists. */
+export function prefetchOfflineData(queryClient: QueryClient): void {
+  const practitioner = queryClient.getQueryData(practitionerQuery.queryKey);
+  if (!practitioner) return;
+  const filters: AppointmentFilter[] = [
+    ...listOfflineMonthRanges(getNow(), practitioner.timezone),
+    { isUnseen: true },
+  ];
+  const offlineHashes = filters.map((filter) => hashKey(getAppointmentListKey(filter)));
+  queryClient.removeQueries({
+    queryKey: offlineQueryKeys.appointments,
+    predicate: (query) =>
+      query.getObserversCount() === 0 && !offlineHashes.includes(query.queryHash),
+  });
+
+  void queryClient.prefetchQuery(practitionerQuery);
+  void queryClient.prefetchQuery(servicesQuery);
+  void queryClient.prefetchQuery(availabilityQuery);
+  void queryClient.prefetchQuery(timeOffQuery);
+  void queryClient.prefetchQuery(extraHoursQuery);
+  void queryClient.prefetchQuery(clientsQuery);
+  for (const filter of filters) void queryClient.prefetchQuery(getAppointmentsQuery(filter));
+}
+
+/** Refetches everything, for when events may have been missed. */
+export function refreshCache(queryClient: QueryClient): void {
+  void queryClient.invalidateQueries();
+  prefetchOfflineData(queryClient);
+}
+
+function refreshQueries(queryClient: QueryClient, queryKey: QueryKey): void {
+  void queryClient.invalidateQueries({ queryKey, refetchType: 'all' });
+}
+
+/** Payment totals and series are computed on the server from clients and appointments. */
+export function invalidateDerivedQueries(queryClient: QueryClient): void {
+  for (const queryKey of Object.values(queryKeyPrefixes)) {
+    void queryClient.invalidateQueries({ queryKey });
+  }
+}
+
+export async function refreshClientAppointments(
+  queryClient: QueryClient,
+  clientId: string,
+): Promise<void> {
+  storeAppointments(queryClient, await fetchAppointments({ clientId }));
+}
+
+async function refreshClient(queryClient: QueryClient, clientId: string): Promise<void> {
+  try {
+    storeRecord(queryClient, 'clients', await fetchData<Client>(`/clients/${clientId}`));
+  } catch (error) {
+    if (toApiError(error).code !== 'not_found') throw error;
+    removeRecord(queryClient, 'clients', clientId);
+    await refreshClientAppointments(queryClient, clientId);
+  }
+}
+
+/** Also refreshes its client, whose last visit and amount due follow from it. */
+export async function refreshAppointment(
+  queryClient: QueryClient,
+  appointmentId: string,
+): Promise<Appointment> {
+  const previous = getCachedAppointments(queryClient).find(({ id }) => id === appointmentId);
+  const appointment = await fetchData<Appointment>(`/appointments/${appointmentId}`);
+  storeRecord(queryClient, 'appointments', appointment);
+  if (appointment.series_id) await refreshClientAppointments(queryClient, appointment.client_id);
+  for (const clientId of new Set([appointment.client_id, (previous ?? appointment).client_id])) {
+    await refreshClient(queryClient, clientId);
+  }
+  invalidateDerivedQueries(queryClient);
+  return appointment;
+}
+
+async function refreshPayment(queryClient: QueryClient, paymentId: string): Promise<void> {
+  const payment = await fetchData<Payment>(`/payments/${paymentId}`);
+  if (payment.appointment_id) await refreshAppointment(queryClient, payment.appointment_id);
+  else invalidateDerivedQueries(queryClient);
+}
+
+/** Fetches one changed record and what follows from it. A null `recordId` means many records. */
+export async function refreshRecord(
+  queryClient: QueryClient,
+  resource: ChangedResource,
+  recordId: string | null,
+): Promise<void> {
+  switch (resource) {
+    case 'clients':
+      if (!recordId) return refreshQueries(queryClient, offlineQueryKeys.clients);
+      await refreshClient(queryClient, recordId);
+      return invalidateDerivedQueries(queryClient);
+    case 'appointments':
+      if (!recordId) return refreshCache(queryClient);
+      await refreshAppointment(queryClient, recordId);
+      return;
+    case 'payments':
+      return recordId ? refreshPayment(queryClient, recordId) : refreshCache(queryClient);
+    case 'series':
+      return invalidateDerivedQueries(queryClient);
+    case 'activity':
+      return refreshQueries(queryClient, getAppointmentListKey({ isUnseen: true }));
+    default:
+      return refreshQueries(queryClient, offlineQueryKeys[resource]);
+  }
+}

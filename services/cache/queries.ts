@@ -1,0 +1,81 @@
+import { queryOptions } from '@tanstack/react-query';
+
+import { api } from '@/services/api/client';
+import { toApiError } from '@/services/api/http';
+import { getAppointmentListKey, offlineQueryKeys } from '@/services/cache/queryKeys';
+import type {
+  Agenda,
+  Appointment,
+  AvailabilityRule,
+  Client,
+  ClientPage,
+  ExtraHours,
+  Practitioner,
+  Service,
+  TimeOff,
+} from '@/types/models';
+import type { AppointmentFilter } from '@/utils/appointmentFilter';
+
+const CLIENT_PAGE_SIZE = 500;
+
+export async function fetchData<T>(url: string, params?: object): Promise<T> {
+  return (await api.get<T>(url, { params })).data;
+}
+
+async function fetchPractitioner(): Promise<Practitioner | null> {
+  try {
+    return await fetchData<Practitioner>('/practitioner');
+  } catch (error) {
+    if (toApiError(error).code === 'onboarding_required') return null;
+    throw error;
+  }
+}
+
+async function fetchClients(cursor?: string): Promise<Client[]> {
+  const page = await fetchData<ClientPage>('/clients', { limit: CLIENT_PAGE_SIZE, cursor });
+  return page.next_cursor ? [...page.items, ...(await fetchClients(page.next_cursor))] : page.items;
+}
+
+export async function fetchAppointments(filter: AppointmentFilter): Promise<Appointment[]> {
+  if ('clientId' in filter) return fetchData('/appointments', { client_id: filter.clientId });
+  if ('id' in filter) return [await fetchData<Appointment>(`/appointments/${filter.id}`)];
+  if ('isUnseen' in filter) return fetchData('/activity');
+  return (await fetchData<Agenda>('/agenda', filter)).appointments;
+}
+
+/** Its data is null before onboarding. */
+export const practitionerQuery = queryOptions({
+  queryKey: offlineQueryKeys.practitioner,
+  queryFn: fetchPractitioner,
+});
+
+export const clientsQuery = queryOptions({
+  queryKey: offlineQueryKeys.clients,
+  queryFn: () => fetchClients(),
+});
+
+export const servicesQuery = queryOptions({
+  queryKey: offlineQueryKeys.services,
+  queryFn: () => fetchData<Service[]>('/services'),
+});
+
+export const availabilityQuery = queryOptions({
+  queryKey: offlineQueryKeys.availability,
+  queryFn: () => fetchData<AvailabilityRule[]>('/availability'),
+});
+
+export const timeOffQuery = queryOptions({
+  queryKey: offlineQueryKeys['time-off'],
+  queryFn: () => fetchData<TimeOff[]>('/time-off'),
+});
+
+export const extraHoursQuery = queryOptions({
+  queryKey: offlineQueryKeys['extra-hours'],
+  queryFn: () => fetchData<ExtraHours[]>('/extra-hours'),
+});
+
+export const getAppointmentsQuery = (filter: AppointmentFilter) =>
+  queryOptions({
+    queryKey: getAppointmentListKey(filter),
+    queryFn: () => fetchAppointments(filter),
+  });

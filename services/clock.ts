@@ -1,0 +1,3 @@
+export function getNow(): Date {
+  return new Date();
+}

@@ -1,0 +1,136 @@
+import type { Adapters } from '@/services/adapters/types';
+import { api } from '@/services/api/client';
+import { Credentials, setActiveCredentials } from '@/services/api/credentials';
+import { http } from '@/services/api/http';
+import { createQueryClient } from '@/services/cache/queryClient';
+import { AccountData } from '@/services/session/AccountData';
+import { EncryptedStorage } from '@/services/storage/EncryptedStorage';
+import { useSessionStore } from '@/stores/session';
+import { useSyncStore } from '@/stores/sync';
+import type { TokenPair } from '@/types/models';
+import { Mutex } from '@/utils/mutex';
+
+export const TOKENS_KEY = 'session-tokens';
+
+export interface SignInFields {
+  email: string;
+  password: string;
+}
+
+export type SignOutTask = () => Promise<void>;
+
+/** Opens and closes the account's data as the practitioner signs in and out. */
+export class SessionManager {
+  readonly queryClient = createQueryClient();
+  readonly signOutTasks = new Set<SignOutTask>();
+  private account: AccountData | null = null;
+  /** Outlives an expired session, so that a sign-out racing with the expiry still erases. */
+  private accountId: string | null = null;
+  private readonly mutex = new Mutex();
+
+  constructor(private readonly adapters: Pick<Adapters, 'secureStorage' | 'cipher'>) {}
+
+  getAccount(): AccountData {
+    if (!this.account) throw new Error('getAccount requires a signed-in session');
+    return this.account;
+  }
+
+  /** Opens the stored session, if any. It needs no network. */
+  restore(): Promise<void> {
+    return this.mutex.runExclusive(async () => {
+      try {
+        const tokensJson = await this.adapters.secureStorage.getItem(TOKENS_KEY);
+        if (tokensJson) await this.openAccount(JSON.parse(tokensJson) as TokenPair, true);
+      } finally {
+        if (!this.account) useSessionStore.setState({ status: 'signedOut' });
+      }
+    });
+  }
+
+  signIn(fields: SignInFields): Promise<void> {
+    return this.authenticate('/auth/login', fields);
+  }
+
+  signUp(fields: SignInFields): Promise<void> {
+    return this.authenticate('/auth/signup', fields);
+  }
+
+  /** Erases the account's tokens, key, cache, drafts and queued writes from the phone. */
+  async signOut(): Promise<void> {
+    // Local data is erased whatever these give: offline, or with the account just deleted.
+    await Promise.allSettled([...this.signOutTasks].map((task) => task()));
+    if (useSyncStore.getState().isServerReachable)
+      await Promise.allSettled([api.post('/auth/logout')]);
+    await this.mutex.runExclusive(async () => {
+      await this.closeAccount(false);
+      await this.eraseAccount();
+    });
+  }
+
+  /** Ends background work and leaves the disk as it is, for when the app unmounts. */
+  stop(): Promise<void> {
+    return this.mutex.runExclusive(() => {
+      this.account?.stop();
+      this.clearMemory();
+      useSyncStore.setState({ isServerReachable: true });
+      useSessionStore.setState(useSessionStore.getInitialState());
+      return Promise.resolve();
+    });
+  }
+
+  private async authenticate(url: string, fields: SignInFields): Promise<void> {
+    const { data: tokens } = await http.post<TokenPair>(url, fields);
+    await this.mutex.runExclusive(async () => {
+      await this.saveTokens(tokens);
+      await this.openAccount(tokens, false);
+    });
+  }
+
+  private saveTokens(tokens: TokenPair): Promise<void> {
+    return this.adapters.secureStorage.setItem(TOKENS_KEY, JSON.stringify(tokens));
+  }
+
+  private async openAccount(tokens: TokenPair, isRestored: boolean): Promise<void> {
+    const credentials = new Credentials({
+      tokens,
+      saveTokens: (newTokens) => this.saveTokens(newTokens),
+      onRevoked: () => void this.expireSession(),
+    });
+    const storage = await EncryptedStorage.open(this.adapters, tokens.account_id);
+    // An answer that arrived after the previous account closed may have been cached.
+    this.queryClient.clear();
+    this.account = await AccountData.open(this.queryClient, storage, credentials);
+    this.accountId = tokens.account_id;
+    setActiveCredentials(credentials);
+    useSessionStore.setState({ status: 'signedIn', isRestored, isExpired: false });
+  }
+
+  /** Unsent writes and drafts stay, encrypted, for this account's next sign-in. */
+  private expireSession(): Promise<void> {
+    return this.mutex.runExclusive(async () => {
+      if (!this.account) return;
+      const hasUnsentData = !this.account.writeQueue.isEmpty || !this.account.drafts.isEmpty;
+      await this.closeAccount(true);
+      if (!hasUnsentData) await this.eraseAccount();
+    });
+  }
+
+  private async closeAccount(isExpired: boolean): Promise<void> {
+    const accountClosure = this.account?.close();
+    this.clearMemory();
+    useSessionStore.setState({ status: 'signedOut', isRestored: false, isExpired });
+    await Promise.all([accountClosure, this.adapters.secureStorage.deleteItem(TOKENS_KEY)]);
+  }
+
+  private async eraseAccount(): Promise<void> {
+    if (this.accountId) await EncryptedStorage.erase(this.adapters, this.accountId);
+  }
+
+  private clearMemory(): void {
+    this.account = null;
+    setActiveCredentials(null);
+    this.queryClient.clear();
+    const { isServerReachable } = useSyncStore.getState();
+    useSyncStore.setState({ ...useSyncStore.getInitialState(), isServerReachable });
+  }
+}

@@ -1,0 +1,93 @@
+import type { Appointment, Client } from '@/types/models';
+import type { WriteOptions } from '@/types/resources';
+import type { Effect, PracticeSnapshot } from '@/types/writes';
+import { compareByStart } from '@/utils/appointmentFilter';
+import {
+  addDays,
+  addMinutes,
+  getElapsedDays,
+  getElapsedMinutes,
+  toInstant,
+  toLocalDate,
+  toLocalTime,
+} from '@/utils/dates';
+import { getFullName } from '@/utils/text';
+
+/** `changes` with the fields that the server will derive from them. */
+export function completeAppointmentPatch(
+  appointment: Appointment,
+  changes: Partial<Appointment>,
+  { clients }: PracticeSnapshot,
+): Partial<Appointment> {
+  const patch = { ...changes };
+  if (changes.starts_at && !changes.ends_at) {
+    const durationMin = getElapsedMinutes(appointment.starts_at, appointment.ends_at);
+    patch.ends_at = addMinutes(changes.starts_at, durationMin);
+  }
+  const client = clients.find(({ id }) => id === changes.client_id);
+  if (client) patch.client_name = getFullName(client);
+  return patch;
+}
+
+/** What a move or a cancellation with `scope: 'following'` does to the later occurrences. */
+export function listSeriesEffects(
+  appointment: Appointment,
+  patch: Partial<Appointment>,
+  { scope }: WriteOptions,
+  { appointments, practitioner: { timezone } }: PracticeSnapshot,
+): Effect<Appointment>[] {
+  if (scope !== 'following' || !appointment.series_id) return [];
+  const occurrences = appointments.filter(
+    (other) =>
+      other.id !== appointment.id &&
+      other.series_id === appointment.series_id &&
+      other.status === 'booked' &&
+      compareByStart(other, appointment) > 0,
+  );
+  if (patch.status === 'cancelled') {
+    return occurrences.map((record) => ({ record, patch: { status: 'cancelled' } }));
+  }
+  if (!patch.ends_at) return [];
+
+  const startsAt = patch.starts_at ?? appointment.starts_at;
+  const durationMin = getElapsedMinutes(startsAt, patch.ends_at);
+  const dayOffset = getElapsedDays(
+    toLocalDate(appointment.starts_at, timezone),
+    toLocalDate(startsAt, timezone),
+  );
+  return occurrences.map((record) => {
+    const date = addDays(toLocalDate(record.starts_at, timezone), dayOffset);
+    const newStart = toInstant(date, toLocalTime(startsAt, timezone), timezone);
+    return { record, patch: { starts_at: newStart, ends_at: addMinutes(newStart, durationMin) } };
+  });
+}
+
+export function listClientNameEffects(
+  client: Client,
+  { appointments }: PracticeSnapshot,
+): Effect<Appointment>[] {
+  const patch = { client_name: getFullName(client) };
+  return appointments
+    .filter((record) => record.client_id === client.id && record.client_name !== patch.client_name)
+    .map((record) => ({ record, patch }));
+}
+
+export function listClientDeletionEffects(
+  clientId: string,
+  { appointments, now }: PracticeSnapshot,
+): Effect<Appointment>[] {
+  return appointments
+    .filter((record) => record.client_id === clientId)
+    .map((record) => {
+      const isUpcoming = record.status === 'booked' && new Date(record.starts_at) > now;
+      const patch: Partial<Appointment> = {
+        client_name: null,
+        notes: null,
+        cancel_reason: null,
+        booked_name: null,
+        booked_phone: null,
+        ...(isUpcoming && { status: 'cancelled' }),
+      };
+      return { record, patch };
+    });
+}
