@@ -1,0 +1,47 @@
+"""CSV files that spreadsheets open correctly."""
+
+import csv
+import io
+import re
+from collections.abc import Iterable, Sequence
+from decimal import Decimal
+
+from babel import Locale, numbers
+
+Cell = str | int | Decimal | None
+
+# Leading apostrophes are matched too, so that escaping is reversible for every text.
+FORMULA_PREFIX = re.compile(r"'*[=+\-@\t\r]")
+
+
+def escape_formula(text: str) -> str:
+    """Prefix an apostrophe to `text` if a spreadsheet would evaluate it."""
+    return f"'{text}" if FORMULA_PREFIX.match(text) else text
+
+
+def unescape_formula(text: str) -> str:
+    """Reverse `escape_formula`."""
+    return text[1:] if text.startswith("'") and FORMULA_PREFIX.match(text) else text
+
+
+def format_cell(cell: Cell, decimal_symbol: str) -> str:
+    if cell is None:
+        return ""
+    if isinstance(cell, str):
+        return escape_formula(cell)
+    return str(cell).replace(".", decimal_symbol)
+
+
+def write_csv(headers: Sequence[str], rows: Iterable[Sequence[Cell]], locale: Locale) -> bytes:
+    """Serialise a table with the decimal symbol and the delimiter that `locale` implies."""
+    decimal_symbol = numbers.get_decimal_symbol(locale)
+    output = io.StringIO()
+    # A spreadsheet that expects the other delimiter would split an unquoted cell, and could
+    # evaluate the part after the split as a formula.
+    writer = csv.writer(
+        output, delimiter=";" if decimal_symbol == "," else ",", quoting=csv.QUOTE_ALL
+    )
+    writer.writerow(headers)
+    writer.writerows([format_cell(cell, decimal_symbol) for cell in row] for row in rows)
+    # Excel reads a file without a byte order mark in the system's legacy code page.
+    return output.getvalue().encode("utf-8-sig")
