@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { Pressable } from 'react-native';
 
+import { Choice } from '@/components/ui/Choice';
 import { Text } from '@/components/ui/Text';
 
 interface ChipProps {
@@ -8,6 +8,8 @@ interface ChipProps {
   isSelected: boolean;
   onPress: () => void;
   role?: 'radio' | 'checkbox';
+  /** -1 leaves the chip to the arrow keys of its radio group. */
+  tabIndex?: 0 | -1;
   className?: string;
 }
 
@@ -16,18 +18,20 @@ export function Chip({
   isSelected,
   onPress,
   role = 'radio',
+  tabIndex,
   className = '',
 }: ChipProps): ReactElement {
   return (
-    <Pressable
+    <Choice
       role={role}
-      aria-checked={isSelected}
+      isChecked={isSelected}
+      tabIndex={tabIndex}
       onPress={onPress}
       className={`min-h-11 items-center justify-center rounded-control border px-4 py-2 active:opacity-70 ${isSelected ? 'border-primary-strong bg-primary' : 'border-border-strong/40 bg-surface'} ${className}`}
     >
       <Text variant="secondary" weight="semibold" className="text-center">
         {label}
       </Text>
-    </Pressable>
+    </Choice>
   );
 }

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { Pressable } from 'react-native';
 
+import { Choice } from '@/components/ui/Choice';
 import { ROW_CLASSES, RowContent, type RowContentProps } from '@/components/ui/RowContent';
 import { SelectionMark } from '@/components/ui/SelectionMark';
 
@@ -12,14 +12,14 @@ interface ChoiceRowProps extends RowContentProps {
 
 export function ChoiceRow({ role, isSelected, onPress, ...content }: ChoiceRowProps): ReactElement {
   return (
-    <Pressable
+    <Choice
       role={role}
-      aria-checked={isSelected}
+      isChecked={isSelected}
       onPress={onPress}
       className={`${ROW_CLASSES} active:bg-background`}
     >
       <RowContent {...content} />
       <SelectionMark isSelected={isSelected} shape={role} />
-    </Pressable>
+    </Choice>
   );
 }

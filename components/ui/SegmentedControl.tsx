@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 
+import { Choice } from '@/components/ui/Choice';
 import { Text } from '@/components/ui/Text';
 
 interface SegmentedControlProps<Value> {
@@ -25,10 +26,10 @@ export function SegmentedControl<Value extends string>({
       {options.map((option) => {
         const isSelected = option.value === value;
         return (
-          <Pressable
+          <Choice
             key={option.value}
             role="radio"
-            aria-checked={isSelected}
+            isChecked={isSelected}
             hitSlop={{ top: 5, bottom: 5 }}
             onPress={() => onChange(option.value)}
             className={`min-h-[34px] flex-1 items-center justify-center rounded-full px-2 py-1 active:opacity-70 ${isSelected ? 'bg-surface' : ''}`}
@@ -41,7 +42,7 @@ export function SegmentedControl<Value extends string>({
             >
               {option.label}
             </Text>
-          </Pressable>
+          </Choice>
         );
       })}
     </View>

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 
+import { Choice } from '@/components/ui/Choice';
 import { ROW_CLASSES, RowContent, type RowContentProps } from '@/components/ui/RowContent';
 
 interface SwitchRowProps extends RowContentProps {
@@ -17,9 +18,9 @@ export function SwitchRow({
   ...content
 }: SwitchRowProps): ReactElement {
   return (
-    <Pressable
+    <Choice
       role="switch"
-      aria-checked={isOn}
+      isChecked={isOn}
       disabled={isDisabled}
       onPress={() => onChange(!isOn)}
       className={`${ROW_CLASSES} active:bg-background`}
@@ -30,6 +31,6 @@ export function SwitchRow({
       >
         <View className="h-6 w-6 rounded-full bg-surface" />
       </View>
-    </Pressable>
+    </Choice>
   );
 }
