@@ -1,0 +1,16 @@
+import type { ReactElement } from 'react';
+
+import { deviceAdapters } from '@/services/adapters/deviceAdapters';
+import type { Adapters } from '@/services/adapters/types';
+
+import { DevelopmentApp } from './DevelopmentApp';
+import { getFakePushRegistration } from './getFakePushRegistration';
+
+const adapters: Adapters = {
+  ...deviceAdapters,
+  notifications: { ...deviceAdapters.notifications, getPushRegistration: getFakePushRegistration },
+};
+
+export function DeviceRoot(): ReactElement {
+  return <DevelopmentApp adapters={adapters} />;
+}

@@ -1,0 +1,13 @@
+import type { ReactElement } from 'react';
+
+import { PublicSite } from '@/components/shell/PublicSite';
+
+const siteRoutes = require.context(
+  '../app',
+  true,
+  /^\.\/(_layout|\+not-found|\(public\)\/.*)\.tsx$/,
+);
+
+export function SiteRoot(): ReactElement {
+  return <PublicSite routes={siteRoutes} />;
+}

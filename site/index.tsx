@@ -1,0 +1,7 @@
+import '../global.css';
+
+import { registerRootComponent } from 'expo';
+
+import { SiteRoot } from './SiteRoot';
+
+registerRootComponent(SiteRoot);
