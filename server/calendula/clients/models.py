@@ -1,6 +1,6 @@
 from datetime import date, datetime
 
-from sqlalchemy import Index, UniqueConstraint
+from sqlalchemy import Index, UniqueConstraint, text
 from sqlalchemy.orm import Mapped, mapped_column
 
 from calendula.database import OwnedRecord
@@ -12,6 +12,7 @@ class Client(OwnedRecord):
     __table_args__ = (
         UniqueConstraint("practitioner_id", "id"),
         Index(None, "practitioner_id", "email"),
+        Index(None, "practitioner_id", "phone", postgresql_where=text("booking_blocked")),
         Index(None, "practitioner_id", "created_at", "id"),
     )
 
