@@ -97,5 +97,9 @@ class Appointment(OwnedRecord):
         return Interval(self.starts_at, self.ends_at)
 
     @property
+    def duration(self) -> timedelta:
+        return self.ends_at - self.starts_at
+
+    @property
     def occupies_time(self) -> bool:
         return self.status in OCCUPYING_STATUSES

@@ -4,7 +4,15 @@ from bisect import bisect_right
 from collections.abc import Iterable, Sequence
 from datetime import datetime
 from operator import attrgetter
-from typing import NamedTuple
+from typing import NamedTuple, Protocol
+
+
+class HasBounds(Protocol):
+    @property
+    def starts_at(self) -> datetime: ...
+
+    @property
+    def ends_at(self) -> datetime: ...
 
 
 class Interval(NamedTuple):
@@ -16,10 +24,10 @@ class Interval(NamedTuple):
     starts_at: datetime
     ends_at: datetime
 
-    def overlaps(self, other: "Interval") -> bool:
+    def overlaps(self, other: HasBounds) -> bool:
         return self.starts_at < other.ends_at and other.starts_at < self.ends_at
 
-    def contains(self, other: "Interval") -> bool:
+    def contains(self, other: HasBounds) -> bool:
         return self.starts_at <= other.starts_at and other.ends_at <= self.ends_at
 
 
