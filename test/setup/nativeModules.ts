@@ -60,3 +60,6 @@ jest.mock('expo-localization', () => {
 
 // `FakeApi` serves the event stream through it.
 jest.mock('expo/fetch', () => ({ fetch: jest.fn() }));
+
+// It renders a sheet's content without `present()`. `Sheet` is mounted only while open.
+jest.mock('@gorhom/bottom-sheet', () => jest.requireActual('@gorhom/bottom-sheet/mock'));
