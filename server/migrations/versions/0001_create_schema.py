@@ -255,6 +255,13 @@ def upgrade() -> None:
         ["practitioner_id", "email"],
         unique=False,
     )
+    op.create_index(
+        op.f("clients_practitioner_id_phone_idx"),
+        "clients",
+        ["practitioner_id", "phone"],
+        unique=False,
+        postgresql_where=sa.text("booking_blocked"),
+    )
     op.create_table(
         "device_tokens",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -688,6 +695,11 @@ def downgrade() -> None:
     op.drop_index(op.f("device_tokens_session_id_idx"), table_name="device_tokens")
     op.drop_index(op.f("device_tokens_practitioner_id_idx"), table_name="device_tokens")
     op.drop_table("device_tokens")
+    op.drop_index(
+        op.f("clients_practitioner_id_phone_idx"),
+        table_name="clients",
+        postgresql_where=sa.text("booking_blocked"),
+    )
     op.drop_index(op.f("clients_practitioner_id_email_idx"), table_name="clients")
     op.drop_index(op.f("clients_practitioner_id_created_at_id_idx"), table_name="clients")
     op.drop_table("clients")
