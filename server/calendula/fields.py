@@ -25,6 +25,7 @@ MAX_YEAR = 2200
 MAX_CENTS = 2_000_000_000
 MAX_EMAIL_LENGTH = 254
 MAX_NOTES_LENGTH = 50_000
+MAX_REMINDER_LEAD_HOURS = 14 * 24
 
 _CONTROL_CHARACTERS = re.compile(r"[\x00-\x08\x0e-\x1f\x7f]")
 _E164_PATTERN = r"^\+[1-9][0-9]{6,14}$"
@@ -117,7 +118,7 @@ OptionalNotes = Annotated[Notes | None, BLANK_AS_NONE]
 LookupKey = Annotated[str, StringConstraints(max_length=200), SINGLE_LINE]
 
 Cents = Annotated[int, Field(strict=True, ge=0, le=MAX_CENTS)]
-ReminderLeadHours = Annotated[int, Field(ge=1, le=14 * 24)]
+ReminderLeadHours = Annotated[int, Field(ge=1, le=MAX_REMINDER_LEAD_HOURS)]
 
 Instant = Annotated[
     datetime,

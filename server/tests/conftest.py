@@ -12,6 +12,7 @@ from sqlalchemy import delete, event
 from calendula.auth.models import Account
 from calendula.events.publishing import CHANNEL
 from calendula.main import create_app
+from calendula.notifications.delivery import deliver_due_emails
 from calendula.rate_limits.models import RateLimitEvent
 from dev.databases import create_temporary_database
 from tests.notifications.fake_push_sender import FakePushSender
@@ -19,6 +20,7 @@ from tests.support.clock import FakeClock
 from tests.support.factory import Factory
 from tests.support.processes import ApiProcess
 from tests.support.settings import build_settings
+from tests.support.smtp import SmtpCatcher
 
 hypothesis_settings.register_profile("seeded", derandomize=True, deadline=None, database=None)
 hypothesis_settings.load_profile("seeded")
@@ -164,3 +166,24 @@ async def start_api_processes(app, database_url, clock, tmp_path):
     for process in started:
         await process.http.aclose()
         await process.kill()
+
+
+@pytest.fixture
+async def smtp_catcher():
+    catcher = SmtpCatcher()
+    await catcher.start()
+    yield catcher
+    catcher.stop()
+
+
+@pytest.fixture
+def deliver_emails(session_factory, database_url, clock, smtp_catcher):
+    """An async function that runs the worker's delivery once and returns what arrived."""
+    worker_settings = build_settings(database_url, smtp_port=smtp_catcher.port)
+
+    async def deliver():
+        previous_count = len(smtp_catcher.emails)
+        await deliver_due_emails(session_factory, worker_settings, clock)
+        return smtp_catcher.emails[previous_count:]
+
+    return deliver

@@ -8,6 +8,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from calendula.appointments.models import Appointment, AppointmentStatus
 from calendula.clients.models import Client
 from calendula.database import SessionFactory
+from calendula.fields import MAX_REMINDER_LEAD_HOURS
 from calendula.notifications.appointment_emails import queue_client_email
 from calendula.notifications.models import OutboxEmail
 from calendula.practitioners.models import Practitioner
@@ -34,6 +35,8 @@ def _select_due_reminders(now: datetime) -> Select[Appointment, Practitioner, Cl
             Appointment.status == AppointmentStatus.BOOKED,
             Appointment.reminder_enabled,
             Appointment.starts_at > now,
+            # Bounds the index scan.
+            Appointment.starts_at <= now + timedelta(hours=MAX_REMINDER_LEAD_HOURS),
             Client.email.is_not(None),
             Client.emails_enabled,
             Client.reminders_enabled,

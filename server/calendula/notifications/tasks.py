@@ -3,7 +3,6 @@
 import asyncio
 import logging
 from collections.abc import Awaitable, Callable
-from datetime import timedelta
 
 from celery import Celery, signals
 from sqlalchemy import text
@@ -21,9 +20,9 @@ from calendula.models import load_metadata
 from calendula.notifications.delivery import deliver_due_emails, purge_finished_emails
 from calendula.notifications.reminders import queue_due_reminders
 
-DELIVERY_INTERVAL = timedelta(seconds=2)
-REMINDER_INTERVAL = timedelta(seconds=30)
-PURGE_INTERVAL = timedelta(minutes=10)
+DELIVERY_INTERVAL_SECONDS = 2
+REMINDER_INTERVAL_SECONDS = 30
+PURGE_INTERVAL_SECONDS = 600
 
 Job = Callable[[SessionFactory], Awaitable[None]]
 
@@ -42,31 +41,31 @@ def create_celery_app(settings: Settings, clock: Clock = read_system_clock) -> C
         worker_pool="solo",
     )
 
-    def schedule_job(name: str, interval: timedelta, job: Job) -> None:
+    def schedule_job(name: str, interval_seconds: int, job: Job) -> None:
+        @app.task(name=name, shared=False)
         def run_task() -> None:
             asyncio.run(_run_job(settings, job))
 
-        task = app.task(run_task, name=name, shared=False)
         # Runs that pile up behind a slow one expire, since the next run does their work.
-        app.add_periodic_task(interval, task.s(), expires=2 * interval.total_seconds())
+        app.add_periodic_task(interval_seconds, run_task.s(), expires=2 * interval_seconds)
 
     schedule_job(
         "deliver_emails",
-        DELIVERY_INTERVAL,
+        DELIVERY_INTERVAL_SECONDS,
         lambda session_factory: deliver_due_emails(session_factory, settings, clock),
     )
     schedule_job(
         "queue_reminders",
-        REMINDER_INTERVAL,
+        REMINDER_INTERVAL_SECONDS,
         lambda session_factory: queue_due_reminders(session_factory, clock()),
     )
     schedule_job(
         "purge_emails",
-        PURGE_INTERVAL,
+        PURGE_INTERVAL_SECONDS,
         lambda session_factory: purge_finished_emails(session_factory, clock()),
     )
     if settings.broker_url is None:
-        schedule_job("purge_broker_messages", PURGE_INTERVAL, purge_broker_messages)
+        schedule_job("purge_broker_messages", PURGE_INTERVAL_SECONDS, purge_broker_messages)
     return app
 
 
