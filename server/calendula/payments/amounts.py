@@ -30,7 +30,7 @@ def get_payment_state(paid_cents: int, price_cents: int) -> PaymentState:
     return PaymentState.PARTLY_PAID if paid_cents > 0 else PaymentState.UNPAID
 
 
-def build_is_due_condition(now: datetime) -> ColumnElement[bool]:
+def build_is_due_condition(now: datetime | ColumnElement[datetime]) -> ColumnElement[bool]:
     """Match the appointments that have started and are not fully paid.
 
     A cancelled appointment keeps its price without owing it, so it never matches.
