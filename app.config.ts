@@ -12,7 +12,7 @@ import { colors } from './constants/tokens';
 const APPLICATION_ID = 'app.calendula';
 
 // NativeWind also loads this file for the other entry points, so metro.config.js requires API_URL.
-const { API_URL } = process.env;
+const API_URL = process.env.API_URL;
 
 const config: ExpoConfig = {
   ...baseAppConfig,

@@ -50,11 +50,12 @@ module.exports = defineConfig([
     linterOptions: { noInlineConfig: true },
     rules: {
       'no-empty': 'error',
+      // Playwright requires an object pattern as the first parameter of a fixture.
+      'no-empty-pattern': ['error', { allowObjectPatternsAsParameters: true }],
       'import/order': [
         'error',
         {
           groups: ['builtin', 'external', 'internal', ['parent', 'sibling', 'index']],
-          pathGroups: [{ pattern: '@/**', group: 'internal' }],
           'newlines-between': 'always',
         },
       ],
@@ -63,7 +64,7 @@ module.exports = defineConfig([
       'import/no-named-as-default': 'off',
       'import/no-named-as-default-member': 'off',
     },
-    settings: { 'import/resolver': { typescript: true } },
+    settings: { 'import/internal-regex': '^@/', 'import/resolver': { typescript: true } },
   },
   {
     files: ['**/*.{ts,tsx}'],
@@ -88,6 +89,11 @@ module.exports = defineConfig([
         },
       ],
     },
+  },
+  {
+    // The preset has no type declarations.
+    files: ['tailwind.config.ts'],
+    rules: { '@typescript-eslint/no-require-imports': ['error', { allow: ['nativewind/preset'] }] },
   },
   { files: ['**/*.js'], languageOptions: { globals: globals.node } },
 ]);

@@ -1,0 +1,20 @@
+import { execSync } from 'node:child_process';
+import { readFileSync } from 'node:fs';
+
+const GENERATED_PATHS = ['server/openapi.json', 'types/api.ts'];
+
+function readGeneratedFiles(): string[] {
+  return GENERATED_PATHS.map((filePath) => readFileSync(filePath, 'utf8'));
+}
+
+const previousContents = readGeneratedFiles();
+execSync('npm run generate', { stdio: 'inherit' });
+const currentContents = readGeneratedFiles();
+
+const stalePaths = GENERATED_PATHS.filter(
+  (_, index) => previousContents[index] !== currentContents[index],
+);
+if (stalePaths.length > 0) {
+  console.error(`Regenerated ${stalePaths.join(' and ')}. Commit the result.`);
+  process.exit(1);
+}
