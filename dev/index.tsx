@@ -8,6 +8,8 @@ import { Platform } from 'react-native';
 
 import { FontLoader } from '@/components/shell/FontLoader';
 
+import { installRandomUuid } from './browser/installRandomUuid';
+
 const PUBLIC_PATH_PATTERN = /^\/(book|booking|reset-password)\//;
 
 // Each root is imported on demand, so that only its own modules are initialised.
@@ -15,6 +17,7 @@ async function loadRoot(): Promise<ComponentType> {
   if (Platform.OS !== 'web') {
     return (await import('./DeviceRoot')).DeviceRoot;
   }
+  installRandomUuid();
   if (PUBLIC_PATH_PATTERN.test(window.location.pathname)) {
     return (await import('@/site/SiteRoot')).SiteRoot;
   }

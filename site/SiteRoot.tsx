@@ -1,3 +1,5 @@
+import './focus.css';
+
 import type { ReactElement } from 'react';
 
 import { PublicSite } from '@/components/shell/PublicSite';

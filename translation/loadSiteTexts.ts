@@ -1,14 +1,17 @@
-import type { siteTexts } from '@/translation/en/site';
+import type { siteTexts } from '@/translation/site/en';
 import type { LanguageCode } from '@/translation/languages';
 
 type SiteTexts = typeof siteTexts;
 
 const MODULE_LOADERS: Record<LanguageCode, () => Promise<{ siteTexts: SiteTexts }>> = {
-  en: () => import('@/translation/en/site'),
-  fr: () => import('@/translation/fr/site'),
+  en: () => import('@/translation/site/en'),
+  fr: () => import('@/translation/site/fr'),
 };
 
-/** Each language is its own chunk, so that a visitor downloads only theirs. */
+/**
+ * Each language is its own chunk, so that a visitor downloads only theirs. The chunk takes the
+ * module's file name, by which the server finds and preloads it.
+ */
 export async function loadSiteTexts(language: LanguageCode): Promise<SiteTexts> {
   return (await MODULE_LOADERS[language]()).siteTexts;
 }

@@ -1,3 +1,4 @@
+import { siteTexts } from '../site/en';
 import agenda from './agenda.json';
 import appointments from './appointments.json';
 import auth from './auth.json';
@@ -14,7 +15,6 @@ import series from './series.json';
 import services from './services.json';
 import settings from './settings.json';
 import sync from './sync.json';
-import { siteTexts } from './site';
 
 export const appTexts = {
   ...siteTexts,

@@ -1,0 +1,5 @@
+import type * as DeferredModule from '@/components/booking/deferredModule';
+
+export function loadDeferredModule(): Promise<typeof DeferredModule> {
+  return import('@/components/booking/deferredModule');
+}
