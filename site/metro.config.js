@@ -1,1 +1,8 @@
-module.exports = require('../config/createMetroConfig')(__dirname);
+const config = require('../config/createMetroConfig')(__dirname);
+
+// A module runs when it is first used, so the first render does not wait for the other pages.
+config.transformer.getTransformOptions = async () => ({
+  transform: { experimentalImportSupport: true, inlineRequires: true },
+});
+
+module.exports = config;
