@@ -105,6 +105,7 @@ export function buildAppointment({
     id: randomUUID(),
     client_id: client.id,
     client_name: getFullName(client),
+    client_deleted: false,
     service_id: service.id,
     series_id: null,
     starts_at,

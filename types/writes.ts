@@ -5,6 +5,7 @@ import type { Records, Resource, WriteOptions } from '@/types/resources';
 /** What a new write derives its provisional values from. */
 export interface PracticeSnapshot {
   now: Date;
+  deletedClientName: string;
   practitioner: Practitioner;
   services: Service[];
   clients: Client[];
@@ -21,19 +22,19 @@ export interface Effect<T> {
 
 export type Effects = { [R in Resource]?: Effect<Records[R]>[] };
 
-export type RecordWrite<R extends Resource = Resource> = {
-  [K in R]: {
-    action: 'create' | 'update' | 'delete';
-    resource: K;
-    /** The record as the user saved it. */
-    record: Records[K];
-    /** The fields to send: all of a create, the changed ones of an update. */
-    fields: Record<string, unknown>;
-    expected?: Record<string, unknown>;
-    options: WriteOptions;
-    effects: Effects;
-  };
-}[R];
+export interface ResourceWrite<R extends Resource> {
+  action: 'create' | 'update' | 'delete';
+  resource: R;
+  /** The record as the user saved it. */
+  record: Records[R];
+  /** The fields to send: all of a create, the changed ones of an update. */
+  fields: Record<string, unknown>;
+  expected?: Record<string, unknown>;
+  options: WriteOptions;
+  effects: Effects;
+}
+
+export type RecordWrite = { [R in Resource]: ResourceWrite<R> }[Resource];
 
 interface AvailabilityWrite {
   action: 'replace';

@@ -17,16 +17,20 @@ import { getFullName } from '@/utils/text';
 export function completeAppointmentPatch(
   appointment: Appointment,
   changes: Partial<Appointment>,
-  { clients }: PracticeSnapshot,
+  { clients, services }: PracticeSnapshot,
 ): Partial<Appointment> {
   const patch = { ...changes };
-  if (changes.starts_at && !changes.ends_at) {
-    const durationMin = getElapsedMinutes(appointment.starts_at, appointment.ends_at);
-    patch.ends_at = addMinutes(changes.starts_at, durationMin);
+  const service = services.find(({ id }) => id === changes.service_id);
+  if (service) patch.price_cents ??= service.price_cents;
+  if (service || changes.starts_at) {
+    const durationMin =
+      service?.duration_min ?? getElapsedMinutes(appointment.starts_at, appointment.ends_at);
+    patch.ends_at ??= addMinutes(changes.starts_at ?? appointment.starts_at, durationMin);
   }
   const client = clients.find(({ id }) => id === changes.client_id);
   if (client) patch.client_name = getFullName(client);
-  return patch;
+  const clearsBookedName = client !== undefined || changes.booked_name === null;
+  return clearsBookedName ? { ...patch, booked_name: null, booked_phone: null } : patch;
 }
 
 /** What a move or a cancellation with `scope: 'following'` does to the later occurrences. */
@@ -74,14 +78,15 @@ export function listClientNameEffects(
 
 export function listClientDeletionEffects(
   clientId: string,
-  { appointments, now }: PracticeSnapshot,
+  { appointments, now, deletedClientName }: PracticeSnapshot,
 ): Effect<Appointment>[] {
   return appointments
     .filter((record) => record.client_id === clientId)
     .map((record) => {
       const isUpcoming = record.status === 'booked' && new Date(record.starts_at) > now;
       const patch: Partial<Appointment> = {
-        client_name: null,
+        client_name: deletedClientName,
+        client_deleted: true,
         notes: null,
         cancel_reason: null,
         booked_name: null,

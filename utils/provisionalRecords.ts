@@ -44,7 +44,6 @@ export const provisionalRecordBuilders: RecordBuilders = {
     const service = services.find(({ id }) => id === fields.service_id);
     if (!service) throw new Error(`Unknown service: service_id=${fields.service_id}`);
     const client = clients.find(({ id }) => id === fields.client_id);
-    const priceCents = fields.price_cents ?? service.price_cents;
     return {
       status: 'booked',
       source: 'app',
@@ -52,6 +51,7 @@ export const provisionalRecordBuilders: RecordBuilders = {
       cancel_reason: null,
       currency: practitioner.currency,
       client_name: client ? getFullName(client) : '',
+      client_deleted: false,
       booked_name: null,
       booked_phone: null,
       series_id: null,
@@ -60,11 +60,11 @@ export const provisionalRecordBuilders: RecordBuilders = {
       email_failed: false,
       unseen_change: null,
       paid_cents: 0,
-      payment_state: priceCents === 0 ? 'paid' : 'unpaid',
+      price_cents: service.price_cents,
+      payment_state: service.price_cents === 0 ? 'paid' : 'unpaid',
       created_at: now.toISOString(),
       updated_at: now.toISOString(),
       ...fields,
-      price_cents: priceCents,
       ends_at: fields.ends_at ?? addMinutes(fields.starts_at, service.duration_min),
     };
   },

@@ -8,7 +8,7 @@ import type {
   UpdateFields,
   WriteOptions,
 } from '@/types/resources';
-import type { Effect, Effects, PracticeSnapshot, RecordWrite, Write } from '@/types/writes';
+import type { Effect, Effects, PracticeSnapshot, ResourceWrite, Write } from '@/types/writes';
 import {
   completeAppointmentPatch,
   listClientDeletionEffects,
@@ -43,6 +43,13 @@ const updateEffectBuilders: UpdateEffectBuilders = {
   },
 };
 
+/** The unchanged appointment fields to send anyway, since the server would otherwise derive them. */
+function pickPinnedFields(fields: object, changedFields: object): Record<string, unknown> {
+  const definedFields = omitUndefinedFields(fields);
+  if ('service_id' in changedFields) return pickFields(definedFields, ['ends_at', 'price_cents']);
+  return 'starts_at' in changedFields ? pickFields(definedFields, ['ends_at']) : {};
+}
+
 function buildOwnEffects<R extends Resource>(resource: R, effect: Effect<Records[R]>): Effects {
   return { [resource]: [effect] };
 }
@@ -53,7 +60,7 @@ export function buildCreate<R extends CreatableResource>(
   createFields: CreateFields[R],
   options: WriteOptions,
   snapshot: PracticeSnapshot,
-): RecordWrite<R> {
+): ResourceWrite<R> {
   const fields = omitUndefinedFields(createFields);
   const record = provisionalRecordBuilders[resource]({ ...fields, id }, snapshot, options);
   const effects = buildOwnEffects(resource, { record, patch: {} });
@@ -67,9 +74,12 @@ export function buildUpdate<R extends Resource>(
   updateFields: UpdateFields[R],
   options: WriteOptions,
   snapshot: PracticeSnapshot,
-): RecordWrite<R> | null {
-  const fields = pickChangedFields(record, updateFields);
-  if (Object.keys(fields).length === 0) return null;
+): ResourceWrite<R> | null {
+  const changedFields = pickChangedFields(record, updateFields);
+  if (Object.keys(changedFields).length === 0) return null;
+  const pinnedFields =
+    resource === 'appointments' ? pickPinnedFields(updateFields, changedFields) : {};
+  const fields = { ...changedFields, ...pinnedFields };
   const patch = fields as Partial<Records[R]>;
   return {
     action: 'update',
@@ -89,7 +99,7 @@ export function buildDelete<R extends DeletableResource>(
   resource: R,
   record: Records[R],
   snapshot: PracticeSnapshot,
-): RecordWrite<R> {
+): ResourceWrite<R> {
   const effects = buildOwnEffects(resource, { record, patch: null });
   if (resource === 'clients') effects.appointments = listClientDeletionEffects(record.id, snapshot);
   return { action: 'delete', resource, record, fields: {}, options: {}, effects };

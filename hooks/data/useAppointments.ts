@@ -34,7 +34,11 @@ export function useCachedAppointments(filter: AppointmentFilter): Appointment[] 
 export function useAppointment(appointmentId: string): DataResult<Appointment> {
   const filter = useMemo(() => ({ id: appointmentId }), [appointmentId]);
   const appointment = useFilteredAppointments(useCachedAppointments(filter), filter)?.[0];
-  const query = useQuery({ ...getAppointmentsQuery(filter), enabled: !appointment });
+  const query = useQuery({
+    ...getAppointmentsQuery(filter),
+    // Once fetched, it is refreshed like any list, so that it never holds an older copy.
+    enabled: ({ state }) => !appointment || state.data !== undefined,
+  });
   const sessionManager = useSessionManager();
   return createDataResult(appointment, {
     error: query.error,

@@ -13,7 +13,7 @@ import type {
   UpdateFields,
   WriteOptions,
 } from '@/types/resources';
-import type { Write } from '@/types/writes';
+import type { ResourceWrite, Write } from '@/types/writes';
 import { buildCreate, buildDelete, buildMarkSeen, buildUpdate } from '@/utils/writeBuilders';
 
 /** Each function resolves once its write is on disk, and rejects only if it could not be stored. */
@@ -45,8 +45,9 @@ export function useWrites(): Writes {
 
   return useMemo(() => {
     const getSnapshot = () => getPracticeSnapshot(sessionManager.queryClient);
-    const enqueueWrite = async (write: Write | null): Promise<void> => {
-      if (write) await sessionManager.getAccount().writeQueue.enqueue(write);
+    const enqueueWrite = async (write: Write | ResourceWrite<Resource> | null): Promise<void> => {
+      // The builders pair each resource with its record, which a generic type cannot show.
+      if (write) await sessionManager.getAccount().writeQueue.enqueue(write as Write);
     };
     return {
       createRecord: async (resource, fields, options = {}) => {

@@ -6,6 +6,7 @@ import {
   removeRecord,
   storeAppointments,
   storeRecord,
+  updateAppointmentLists,
 } from '@/services/cache/cacheUpdates';
 import {
   availabilityQuery,
@@ -24,8 +25,9 @@ import {
   queryKeyPrefixes,
 } from '@/services/cache/queryKeys';
 import { getNow } from '@/services/clock';
-import type { Appointment, ChangedResource, Client, Payment } from '@/types/models';
+import type { Appointment, ChangedResource, Client, Payment, Schemas } from '@/types/models';
 import { listOfflineMonthRanges, type AppointmentFilter } from '@/utils/appointmentFilter';
+import { mergeRecords } from '@/utils/projection';
 
 /** Fetches what must be readable offline and is missing or invalid, and drops other unused lists. */
 export function prefetchOfflineData(queryClient: QueryClient): void {
@@ -93,7 +95,6 @@ export async function refreshAppointment(
   const previous = getCachedAppointments(queryClient).find(({ id }) => id === appointmentId);
   const appointment = await fetchData<Appointment>(`/appointments/${appointmentId}`);
   storeRecord(queryClient, 'appointments', appointment);
-  if (appointment.series_id) await refreshClientAppointments(queryClient, appointment.client_id);
   for (const clientId of new Set([appointment.client_id, (previous ?? appointment).client_id])) {
     await refreshClient(queryClient, clientId);
   }
@@ -105,6 +106,23 @@ async function refreshPayment(queryClient: QueryClient, paymentId: string): Prom
   const payment = await fetchData<Payment>(`/payments/${paymentId}`);
   if (payment.appointment_id) await refreshAppointment(queryClient, payment.appointment_id);
   else invalidateDerivedQueries(queryClient);
+}
+
+async function refreshSeries(queryClient: QueryClient, seriesId: string): Promise<void> {
+  const series = await fetchData<Schemas['SeriesDetail']>(`/series/${seriesId}`);
+  storeAppointments(queryClient, series.appointments);
+  await refreshClient(queryClient, series.client_id);
+  invalidateDerivedQueries(queryClient);
+}
+
+async function refreshActivity(queryClient: QueryClient): Promise<void> {
+  const unseenAppointments = await fetchAppointments({ isUnseen: true });
+  updateAppointmentLists(queryClient, (appointments) =>
+    mergeRecords<Appointment>(
+      appointments.map((appointment) => ({ ...appointment, unseen_change: null })),
+      unseenAppointments,
+    ),
+  );
 }
 
 /** Fetches one changed record and what follows from it. A null `recordId` means many records. */
@@ -123,11 +141,13 @@ export async function refreshRecord(
       await refreshAppointment(queryClient, recordId);
       return;
     case 'payments':
-      return recordId ? refreshPayment(queryClient, recordId) : refreshCache(queryClient);
+      return recordId
+        ? refreshPayment(queryClient, recordId)
+        : invalidateDerivedQueries(queryClient);
     case 'series':
-      return invalidateDerivedQueries(queryClient);
+      return recordId ? refreshSeries(queryClient, recordId) : refreshCache(queryClient);
     case 'activity':
-      return refreshQueries(queryClient, getAppointmentListKey({ isUnseen: true }));
+      return refreshActivity(queryClient);
     default:
       return refreshQueries(queryClient, offlineQueryKeys[resource]);
   }

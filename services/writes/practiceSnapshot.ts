@@ -1,4 +1,5 @@
 import type { QueryClient } from '@tanstack/react-query';
+import { t } from 'i18next';
 
 import { getCachedAppointments } from '@/services/cache/cacheUpdates';
 import { clientsQuery, practitionerQuery, servicesQuery } from '@/services/cache/queries';
@@ -19,6 +20,7 @@ export function getPracticeSnapshot(queryClient: QueryClient): PracticeSnapshot 
 
   return {
     now: getNow(),
+    deletedClientName: t('common.deletedClient'),
     practitioner,
     services: projectRecords(
       queryClient.getQueryData(servicesQuery.queryKey) ?? [],
