@@ -7,12 +7,14 @@ import httpx
 import psycopg
 import pytest
 from hypothesis import settings as hypothesis_settings
-from sqlalchemy import delete, event
+from sqlalchemy import delete, event, select
 
 from calendula.auth.models import Account
 from calendula.events.publishing import CHANNEL
 from calendula.main import create_app
+from calendula.notifications.contents import EMAIL_CONTENT_ADAPTER
 from calendula.notifications.delivery import deliver_due_emails
+from calendula.notifications.models import OutboxEmail
 from calendula.rate_limits.models import RateLimitEvent
 from dev.databases import create_temporary_database
 from tests.notifications.fake_push_sender import FakePushSender
@@ -107,6 +109,32 @@ async def headers(factory, practitioner):
 def api(create_http, headers):
     """An HTTP client signed in as `practitioner`."""
     return create_http(headers=headers)
+
+
+@pytest.fixture
+async def service(factory, practitioner):
+    """60 minutes for 60.00."""
+    return await factory.create_service(practitioner)
+
+
+@pytest.fixture
+async def client(factory, practitioner):
+    return await factory.create_client(practitioner, email="camille@example.com")
+
+
+@pytest.fixture
+def read_queued_emails(factory):
+    """An async function that returns the contents of the unsent emails, oldest first."""
+
+    async def read():
+        contents = await factory.fetch_all(
+            select(OutboxEmail.content)
+            .where(OutboxEmail.content.is_not(None))
+            .order_by(OutboxEmail.position)
+        )
+        return [EMAIL_CONTENT_ADAPTER.validate_json(content) for content in contents]
+
+    return read
 
 
 @pytest.fixture
