@@ -6,9 +6,15 @@ import re
 from collections.abc import Iterable, Sequence
 from decimal import Decimal
 
-from babel import Locale, numbers
+from babel import Locale, languages, numbers
+
+from calendula.localization.formats import select_locale
+from calendula.localization.language import Language
 
 Cell = str | int | Decimal | None
+
+# These separate lists with a semicolon although their decimal symbol can be a point.
+SEMICOLON_COUNTRIES = frozenset({"CH", "LI"})
 
 # Leading apostrophes are matched too, so that escaping is reversible for every text.
 FORMULA_PREFIX = re.compile(r"'*[=+\-@\t\r]")
@@ -32,15 +38,25 @@ def format_cell(cell: Cell, decimal_symbol: str) -> str:
     return str(cell).replace(".", decimal_symbol)
 
 
+def select_spreadsheet_locale(language: Language, country: str | None) -> Locale:
+    """Follow `language`, in the variant of `country` only where it is official there."""
+    is_official = language in languages.get_official_languages(country or "", de_facto=True)
+    return select_locale(language, country if is_official else None)
+
+
+def select_delimiter(locale: Locale) -> str:
+    """Return the list separator that spreadsheets use in `locale`."""
+    has_decimal_comma = numbers.get_decimal_symbol(locale) == ","
+    return ";" if has_decimal_comma or locale.territory in SEMICOLON_COUNTRIES else ","
+
+
 def write_csv(headers: Sequence[str], rows: Iterable[Sequence[Cell]], locale: Locale) -> bytes:
     """Serialise a table with the decimal symbol and the delimiter that `locale` implies."""
     decimal_symbol = numbers.get_decimal_symbol(locale)
     output = io.StringIO()
     # A spreadsheet that expects the other delimiter would split an unquoted cell, and could
     # evaluate the part after the split as a formula.
-    writer = csv.writer(
-        output, delimiter=";" if decimal_symbol == "," else ",", quoting=csv.QUOTE_ALL
-    )
+    writer = csv.writer(output, delimiter=select_delimiter(locale), quoting=csv.QUOTE_ALL)
     writer.writerow(headers)
     writer.writerows([format_cell(cell, decimal_symbol) for cell in row] for row in rows)
     # Excel reads a file without a byte order mark in the system's legacy code page.

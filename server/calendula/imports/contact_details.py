@@ -14,6 +14,8 @@ SCIENTIFIC_NOTATION = re.compile(r"\d[.,]?\d*E\+?\d+", re.IGNORECASE)
 PHONE_DIGITS = re.compile(r"\+?[\d(](?:[\d().+/\u2010-\u2015-]|[^\S\r\n])*")
 PHONE_SEPARATOR = re.compile(r"\s*/\s*|\s-\s|\s+(?=\+)|(?<=\d{9})\s+")
 MIN_INTERNATIONAL_DIGIT_COUNT = 11
+# Two numbers with only a space between them are longer than any single one.
+MIN_PAIR_LENGTH = 18
 
 
 def find_email_candidates(text: str) -> list[str]:
@@ -49,6 +51,16 @@ def parse_numeric_cell(digits: str, country: str | None) -> phonenumbers.PhoneNu
     return number or parse_number(digits, country)
 
 
+def split_digit_run(digits: str) -> list[str]:
+    """Return the readings of `digits`, which may be one number or several."""
+    # A slash separates two numbers, or an area code from the rest, so the whole comes first.
+    candidates = [digits, *PHONE_SEPARATOR.split(digits)]
+    groups = digits.split()
+    if len(groups) % 2 == 0 and len("".join(groups)) >= MIN_PAIR_LENGTH:
+        candidates.append(" ".join(groups[: len(groups) // 2]))
+    return candidates
+
+
 def find_first_number(text: str, country: str | None) -> phonenumbers.PhoneNumber | None:
     if SCIENTIFIC_NOTATION.fullmatch(text):
         return None
@@ -56,9 +68,8 @@ def find_first_number(text: str, country: str | None) -> phonenumbers.PhoneNumbe
         text = match[1]
     if text.isdecimal() and not text.startswith("0"):
         return parse_numeric_cell(text, country)
-    # A slash separates two numbers, or an area code from the rest, so the whole is tried first.
     for digits in PHONE_DIGITS.findall(text):
-        for candidate in (digits, *PHONE_SEPARATOR.split(digits)):
+        for candidate in split_digit_run(digits):
             if number := parse_number(candidate, country):
                 return number
     return None

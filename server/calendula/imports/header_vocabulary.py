@@ -1,6 +1,6 @@
 """Header words in English, French, Spanish, German and Portuguese, without case or accents.
 
-A header is looked up after its numbers and `QUALIFIER_WORDS` are removed, so "E-mail 2 - Value"
+A header is looked up after its numbers and filler words are removed, so "E-mail 2 - Value"
 and "Adresse e-mail du patient" both reduce to "e mail". Any other word prevents a match, which
 keeps "Emergency phone", "E-mail Type" and "Nom de naissance" out.
 """
@@ -13,18 +13,30 @@ def split_terms(*lines: str) -> frozenset[str]:
 
 
 PERSON_WORDS = split_terms(
-    "client, customer, patient, contact, cliente, paciente, contacto, contato, utente",
-    "patiente, patientin, patienten, klient, klientin, kunde, kontakt",
+    "client, customer, patient, patiente, cliente, paciente, utente",
+    "patientin, patienten, klient, klientin, kunde",
 )
 
-QUALIFIER_WORDS = PERSON_WORDS | split_terms(
-    "of, s, number, no, nr, address, value, home, work, business, personal, primary, secondary",
-    "main, other, private, preferred, optional, dd, mm, yyyy, yy",
-    "de, du, d, la, le, n, numero, num, adresse, domicile, bureau, principal, principale",
-    "secondaire, autre, personnel, perso, professionnel, pro, jj, aaaa",
-    "del, direccion, particular, trabajo, casa, secundario, otro",
-    "des, der, nummer, privat, geschaftlich, weiteres, tt, jjjj",
-    "do, da, endereco, residencial, comercial, outro",
+FILLER_WORDS = PERSON_WORDS | split_terms(
+    "of, s, optional, dd, mm, yyyy, yy",
+    "de, du, d, la, le, jj, aaaa, del, des, der, tt, jjjj, do, da",
+)
+
+# Removed from email and phone headers only: "Business name" is not the client's name.
+CONTACT_QUALIFIER_WORDS = split_terms(
+    "contact, number, no, nr, address, value, home, work, business, personal, private",
+    "primary, secondary, main, other, preferred",
+    "n, numero, num, adresse, domicile, bureau, principal, principale, secondaire, autre",
+    "personnel, perso, professionnel, pro",
+    "contacto, direccion, particular, trabajo, casa, secundario, otro",
+    "nummer, privat, geschaftlich, weiteres",
+    "contato, endereco, residencial, comercial, outro",
+)
+
+# Appended to the first name: address books put the "García" of "Ana García López" there.
+MIDDLE_NAME_TERMS = split_terms(
+    "middle name, additional name, deuxieme prenom, segundo nombre",
+    "weitere vornamen, zweiter vorname, segundo nome, nome meio",
 )
 
 # "Nom", "Name" and "Nombre" mean whichever part of the name the other columns do not hold.
@@ -46,11 +58,11 @@ PHONE_LABEL_TERMS = split_terms("phone label, phone type")
 
 FIELD_TERMS = {
     ImportField.FIRST_NAME: split_terms(
-        "first name, firstname, first, given name, forename, middle name, additional name",
-        "prenom, prenoms, prenom usuel, deuxieme prenom",
-        "nombres, nombre pila, primer nombre, segundo nombre",
-        "vorname, vornamen, weitere vornamen, zweiter vorname",
-        "primeiro nome, nome proprio, segundo nome, nome meio",
+        "first name, firstname, first, given name, forename",
+        "prenom, prenoms, prenom usuel",
+        "nombres, nombre pila, primer nombre",
+        "vorname, vornamen",
+        "primeiro nome, nome proprio",
     ),
     ImportField.LAST_NAME: split_terms(
         "last name, lastname, last, family name, surname",
@@ -61,7 +73,7 @@ FIELD_TERMS = {
         "sobrenome, apelido, apelidos, ultimo nome",
     ),
     ImportField.FULL_NAME: split_terms(
-        "full name, fullname, display name, first and last name, name and surname",
+        "full name, fullname, display name, contact name, first and last name, name and surname",
         "nom complet, prenom nom, prenom et nom",
         "nombre completo, nombre y apellido, nombre y apellidos",
         "vollstandiger name, vorname nachname, vorname name, vor und nachname, patientenname",

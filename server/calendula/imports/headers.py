@@ -5,26 +5,31 @@ from collections.abc import Sequence
 
 from calendula.clients.names import fold_text
 from calendula.imports.header_vocabulary import (
+    CONTACT_QUALIFIER_WORDS,
     FALLBACK_BIRTH_DATE_TERM,
     FIELD_TERMS,
+    FILLER_WORDS,
     GENERIC_NAME_TERMS,
+    MIDDLE_NAME_TERMS,
     PERSON_WORDS,
-    QUALIFIER_WORDS,
 )
 from calendula.imports.records import NAME_FIELDS, ImportField
 
 MAX_HEADER_LENGTH = 100
 FIELDS_BY_TERM = {term: field for field, terms in FIELD_TERMS.items() for term in terms}
+CONTACT_TERMS = FIELD_TERMS[ImportField.EMAIL] | FIELD_TERMS[ImportField.PHONE]
 WORD = re.compile(r"[^\W\d_]+")
-CAMEL_CASE_BOUNDARY = re.compile(r"(?<=[a-z])(?=[A-Z])")
+CAMEL_CASE_BOUNDARY = re.compile(r"(?<=[a-z])(?=[A-Z][a-z])")
 CONTACT_DETAIL = re.compile(r"\w@\w|\d\W?\d\W?\d\W?\d\W?\d\W?\d")
 
 
 def reduce_header(header: str) -> str:
     """Return the vocabulary term of `header`: "Phone 1 - Value" gives "phone"."""
     spaced_header = CAMEL_CASE_BOUNDARY.sub(" ", header[:MAX_HEADER_LENGTH])
-    words = WORD.findall(fold_text(spaced_header.replace("º", "")))
-    return " ".join(word for word in words if word not in QUALIFIER_WORDS)
+    all_words = WORD.findall(fold_text(spaced_header.replace("º", "")))
+    words = [word for word in all_words if word not in FILLER_WORDS]
+    contact_term = " ".join(word for word in words if word not in CONTACT_QUALIFIER_WORDS)
+    return contact_term if contact_term in CONTACT_TERMS else " ".join(words)
 
 
 def resolve_generic_name(fields: Sequence[ImportField]) -> ImportField:
@@ -43,6 +48,8 @@ def detect_fields(headers: Sequence[str]) -> list[ImportField]:
     for index, term in enumerate(terms):
         if term in GENERIC_NAME_TERMS:
             fields[index] = resolve_generic_name(explicit_fields)
+        elif term in MIDDLE_NAME_TERMS:
+            fields[index] = ImportField.FIRST_NAME
         elif term == FALLBACK_BIRTH_DATE_TERM and ImportField.BIRTH_DATE not in explicit_fields:
             fields[index] = ImportField.BIRTH_DATE
     if NAME_FIELDS.isdisjoint(fields):

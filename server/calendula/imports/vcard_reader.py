@@ -66,7 +66,7 @@ def read_card(card_text: str, card_number: int) -> SourceRecord:
         if line.name == "N":
             add_structured_name(record, line.value)
         elif get_types(line).isdisjoint({"FAX", "PAGER"}):
-            [text] = stringToTextValues(line.value, listSeparator=None)
+            [text] = stringToTextValues(line.value, listSeparator="")
             record.add_value(FIELDS_BY_PROPERTY[line.name], text)
     return record
 
