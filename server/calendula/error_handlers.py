@@ -1,4 +1,4 @@
-"""Converts each kind of expected exception to an `ErrorBody` response."""
+"""Converts exceptions to `ErrorBody` responses."""
 
 import logging
 from collections.abc import Mapping
@@ -97,5 +97,14 @@ def register_error_handlers(app: FastAPI) -> None:
                 HTTPStatus.SERVICE_UNAVAILABLE,
                 ErrorCode.SERVICE_UNAVAILABLE,
                 "The database is unavailable.",
+            )
+        )
+
+    @app.exception_handler(Exception)
+    async def handle_unexpected_error(_request: Request, _error: Exception) -> JSONResponse:
+        """Starlette raises the exception again after this response, so the server logs it."""
+        return build_error_response(
+            ApiError(
+                HTTPStatus.INTERNAL_SERVER_ERROR, ErrorCode.INTERNAL_ERROR, "Unexpected error."
             )
         )

@@ -5,6 +5,7 @@ import traceback
 from types import TracebackType
 
 import psycopg
+from typing_extensions import override
 
 ExceptionInfo = (
     tuple[type[BaseException], BaseException, TracebackType | None] | tuple[None, None, None]
@@ -17,6 +18,7 @@ class RedactingFormatter(logging.Formatter):
     Messages quote values: PostgreSQL names the failing row, Pydantic the input, SMTP the recipient.
     """
 
+    @override
     def formatException(self, ei: ExceptionInfo) -> str:
         return "".join(_describe_exception(ei[1], set())).rstrip()
 

@@ -42,12 +42,12 @@ async def reencrypt_column(engine: AsyncEngine, column: Column[str]) -> int:
     row_count = 0
     while True:
         async with engine.begin() as connection:
-            rows = (await connection.execute(batch_query)).mappings().all()
+            rows = (await connection.execute(batch_query)).all()
             if not rows:
                 return row_count
-            await connection.execute(statement, rows)
+            await connection.execute(statement, [row._asdict() for row in rows])
         row_count += len(rows)
-        batch_query = first_batch_query.where(id_column > rows[-1]["row_id"])
+        batch_query = first_batch_query.where(id_column > rows[-1].row_id)
 
 
 async def rotate_keys(settings: Settings) -> None:

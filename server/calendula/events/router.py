@@ -44,7 +44,17 @@ async def generate_events(
 @router.get(
     "/events",
     response_class=EventSourceResponse,
-    responses={HTTPStatus.OK.value: {"model": StreamEvent}},
+    responses={
+        HTTPStatus.OK.value: {
+            "model": StreamEvent,
+            "content": {"text/event-stream": {"schema": {"type": "object"}}},
+        },
+        # FastAPI would document errors under the stream's media type.
+        "default": {
+            "description": "Error",
+            "content": {"application/json": {"schema": {"$ref": "#/components/schemas/ErrorBody"}}},
+        },
+    },
 )
 async def stream_events(
     # Subscribing precedes authentication, so a logout between the two still ends the stream.

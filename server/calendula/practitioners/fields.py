@@ -15,7 +15,7 @@ from calendula.practitioners.slugs import MAX_SLUG_LENGTH, MIN_SLUG_LENGTH
 
 _SLUG_PATTERN = rf"^[a-z0-9-]{{{MIN_SLUG_LENGTH},{MAX_SLUG_LENGTH}}}$"
 _TIMEZONES = available_timezones() - {"Factory", "localtime"}
-_COUNTRIES = {code for code in Locale("en").territories if code.isalpha()} - {"ZZ"}
+_COUNTRIES = {code for code in map(str, Locale("en").territories) if code.isalpha()} - {"ZZ"}
 
 
 def _build_membership_validator(allowed_values: Set[str]) -> AfterValidator:

@@ -19,7 +19,8 @@ _LOCK_NAME = "slugs"
 
 
 def derive_slug(display_name: str) -> str:
-    slug = slugify(display_name, max_length=MAX_SLUG_LENGTH - _MAX_SUFFIX_LENGTH)
+    # iOS types a typographic apostrophe, which must give the same slug as a straight one.
+    slug = slugify(display_name.replace("’", "'"), max_length=MAX_SLUG_LENGTH - _MAX_SUFFIX_LENGTH)
     return slug if len(slug) >= MIN_SLUG_LENGTH else slugify(f"{slug} practice")
 
 

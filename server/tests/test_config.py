@@ -1,0 +1,50 @@
+import pytest
+
+from calendula.config import Settings, load_production_settings
+from tests.support.settings import ENVIRONMENT
+
+
+@pytest.fixture(autouse=True)
+def set_environment(monkeypatch):
+    for name in Settings.model_fields:
+        monkeypatch.delenv(name.upper(), raising=False)
+    for name, value in ENVIRONMENT.items():
+        monkeypatch.setenv(name, value)
+
+
+def test_keys_are_separated_by_commas(monkeypatch):
+    key = ENVIRONMENT["ENCRYPTION_KEYS"]
+    monkeypatch.setenv("ENCRYPTION_KEYS", f"{key}, {key}")
+
+    keys = load_production_settings().encryption_keys
+
+    assert [item.get_secret_value() for item in keys] == [key, key]
+
+
+@pytest.mark.parametrize(
+    "name", ["JWT_SECRET", "ENCRYPTION_KEYS", "PUBLIC_URL", "SMTP_HOST", "MAIL_FROM"]
+)
+def test_production_refuses_to_start_without_a_required_setting(monkeypatch, name):
+    monkeypatch.delenv(name)
+
+    with pytest.raises(SystemExit, match=f"{name}: Field required"):
+        load_production_settings()
+
+
+@pytest.mark.parametrize(
+    ("name", "value"),
+    [
+        ("PUBLIC_URL", "http://calendula.example"),
+        ("API_URL", "http://calendula.example"),
+        ("JWT_SECRET", "short-secret"),
+        ("ENCRYPTION_KEYS", "not-a-key"),
+        ("DATABASE_URL", "mysql://user:secret@localhost/calendula"),
+    ],
+)
+def test_production_names_an_invalid_setting_without_its_value(monkeypatch, name, value):
+    monkeypatch.setenv(name, value)
+
+    with pytest.raises(SystemExit, match=name) as refusal:
+        load_production_settings()
+
+    assert value not in str(refusal.value)
