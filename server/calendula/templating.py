@@ -20,11 +20,11 @@ _environment = Environment(
 
 @dataclass(frozen=True)
 class Detail:
-    """One row of the table of details in an email or a receipt."""
+    """One row of details in an email or a receipt. With `link_text`, `value` is a URL."""
 
     label: str
     value: str
-    is_link: bool = False
+    link_text: str | None = None
 
 
 def render_template(name: str, language: Language, **context: object) -> str:

@@ -5,7 +5,7 @@ from decimal import Decimal
 from zoneinfo import ZoneInfo
 
 import phonenumbers
-from babel import Locale, dates, localedata, numbers
+from babel import Locale, dates, languages, localedata, numbers
 
 from calendula.localization.language import Language
 
@@ -14,8 +14,10 @@ DEFAULT_LOCALES = {Language.EN: "en_GB", Language.PT: "pt_PT"}
 
 
 def select_locale(language: Language, country: str | None) -> Locale:
+    """Use the conventions of `country` only if `language` is one of its official languages."""
     regional_identifier = f"{language}_{country}"
-    if localedata.exists(regional_identifier):
+    official_languages = languages.get_official_languages(country or "", de_facto=True)
+    if language in official_languages and localedata.exists(regional_identifier):
         return Locale.parse(regional_identifier)
     return Locale.parse(DEFAULT_LOCALES.get(language, language.value))
 

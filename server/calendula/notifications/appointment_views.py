@@ -64,10 +64,10 @@ class Wording:
         self, content: ClientEmailContent | PractitionerNoticeContent, location: str | None
     ) -> list[Detail]:
         details = [Detail(self.translate("email.service"), content.service_name)]
-        if location and _LINK_PATTERN.fullmatch(location):
-            details.append(Detail(self.translate("email.video_call"), location, is_link=True))
-        elif location:
-            details.append(Detail(self.translate("email.location"), location))
+        if location:
+            is_link = _LINK_PATTERN.fullmatch(location)
+            link_text = self.translate("email.video_call") if is_link else None
+            details.append(Detail(self.translate("email.location"), location, link_text))
         if content.previous_starts_at:
             previous_time = self.format_instant(content.previous_starts_at)
             details.append(Detail(self.translate("email.previous_time"), previous_time))

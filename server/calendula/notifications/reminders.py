@@ -2,7 +2,7 @@
 
 from datetime import datetime, timedelta
 
-from sqlalchemy import Interval, Select, func, literal, select
+from sqlalchemy import Interval, Select, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from calendula.appointments.models import Appointment, AppointmentStatus
@@ -15,7 +15,8 @@ from calendula.practitioners.models import Practitioner
 from calendula.services.models import Service
 
 _LEAD_HOURS = func.coalesce(Client.reminder_lead_h, Practitioner.reminder_lead_h)
-_DUE_AT = Appointment.starts_at - literal(timedelta(hours=1), Interval) * _LEAD_HOURS
+# The arguments of `make_interval` are years, months, weeks, days and hours.
+_DUE_AT = Appointment.starts_at - func.make_interval(0, 0, 0, 0, _LEAD_HOURS, type_=Interval)
 
 
 def reset_reminder(appointment: Appointment, now: datetime) -> None:

@@ -28,8 +28,8 @@
   <tr>
     <th scope="row" align="left" width="40%" style="{{ cell }};font-weight:400;color:{{ muted }}">{{ detail.label }}</th>
     <td align="right" style="{{ cell }};padding-left:12px;font-weight:500">
-      {% if detail.is_link %}
-      <a href="{{ detail.value }}" style="color:{{ primary_strong }}">{{ detail.value }}</a>
+      {% if detail.link_text %}
+      <a href="{{ detail.value }}" style="color:{{ primary_strong }}">{{ detail.link_text }}</a>
       {% else %}
       {{ render_lines(detail.value) }}
       {% endif %}

@@ -11,7 +11,7 @@ INSTANT = datetime(2027, 1, 13, 23, 30, tzinfo=UTC)
 @pytest.mark.parametrize(
     ("language", "country", "currency", "expected"),
     [
-        (Language.EN, "GB", "EUR", "€60.50"),
+        (Language.EN, "FR", "EUR", "€60.50"),
         (Language.FR, "FR", "EUR", "60,50\u00a0€"),
         (Language.EN, "US", "JPY", "¥6,050"),
         (Language.EN, "US", "KWD", "KWD6.050"),

@@ -1,0 +1,98 @@
+"""The production worker, as a real process on the PostgreSQL broker."""
+
+import pytest
+from sqlalchemy import text
+
+from calendula.clock import read_system_clock
+from calendula.notifications.tasks import purge_broker_messages
+from tests.support.processes import wait_until
+from tests.support.worker import WorkerProcess
+
+
+@pytest.fixture
+async def worker(app, database_url, smtp_catcher, clock, tmp_path):
+    clock.set(read_system_clock())
+    worker = WorkerProcess(database_url, smtp_catcher.port, tmp_path / "worker.log")
+    await worker.start()
+    yield worker
+    await worker.kill()
+
+
+@pytest.fixture
+def queue_confirmation(factory, practitioner, queue_appointment_email):
+    async def queue():
+        await queue_appointment_email(await factory.create_appointment(practitioner))
+
+    return queue
+
+
+@pytest.fixture
+def wait_for_emails(smtp_catcher):
+    async def wait(email_count):
+        async def have_arrived():
+            return len(smtp_catcher.emails) >= email_count
+
+        await wait_until(have_arrived)
+
+    return wait
+
+
+async def test_worker_sends_a_queued_email(
+    worker, queue_confirmation, wait_for_emails, smtp_catcher
+):
+    await queue_confirmation()
+
+    await wait_for_emails(1)
+
+    assert smtp_catcher.emails[0].subject.startswith("Appointment confirmed")
+
+
+async def test_email_arrives_after_the_worker_is_killed_during_its_send(
+    worker, queue_confirmation, wait_for_emails, smtp_catcher
+):
+    async def is_sending():
+        return smtp_catcher.transmission_count == 1
+
+    smtp_catcher.is_responding.clear()
+    await queue_confirmation()
+    await wait_until(is_sending)
+    await worker.kill()
+    await worker.start()
+    smtp_catcher.is_responding.set()
+
+    await wait_for_emails(1)
+
+    assert smtp_catcher.transmission_count == 2
+
+
+async def test_worker_resumes_after_its_database_connections_are_cut(
+    worker, factory, queue_confirmation, wait_for_emails, smtp_catcher
+):
+    await queue_confirmation()
+    await wait_for_emails(1)
+
+    terminated = await factory.fetch_all(
+        text(
+            "SELECT pg_terminate_backend(pid) FROM pg_stat_activity"
+            " WHERE datname = current_database() AND pid <> pg_backend_pid()"
+        )
+    )
+    await queue_confirmation()
+    await wait_for_emails(2)
+
+    assert terminated
+    assert smtp_catcher.emails[-1].recipients != smtp_catcher.emails[0].recipients
+
+
+async def test_purge_deletes_the_consumed_broker_messages(
+    worker, factory, session_factory, queue_confirmation, wait_for_emails
+):
+    consumed_messages = text("SELECT id FROM kombu_message WHERE NOT visible")
+    await queue_confirmation()
+    await wait_for_emails(1)
+    await worker.kill()
+    assert await factory.fetch_all(consumed_messages)
+
+    await purge_broker_messages(session_factory)
+
+    assert await factory.fetch_all(consumed_messages) == []
