@@ -1,5 +1,6 @@
 """Process settings, read from environment variables of the same name in upper case."""
 
+from pathlib import Path
 from typing import Annotated, Literal
 
 from cryptography.fernet import Fernet
@@ -27,6 +28,7 @@ class Settings(DatabaseSettings):
 
     public_url: Origin
     api_url: Origin | None = None
+    site_directory: Path | None = None
 
     jwt_secret: SecretStr = Field(min_length=32)
     encryption_keys: Annotated[list[SecretStr], NoDecode] = Field(min_length=1)
@@ -38,6 +40,13 @@ class Settings(DatabaseSettings):
     smtp_security: Literal["starttls", "tls", "none"] = "starttls"
     mail_from: str = Field(pattern=r"^[^@\s<>]+@[^@\s<>]+$")
     broker_url: str | None = Field(default=None, repr=False)
+
+    @field_validator("site_directory")
+    @classmethod
+    def require_exported_site(cls, directory: Path | None) -> Path | None:
+        if directory is not None and not (directory / "index.html").is_file():
+            raise ValueError("must contain the index.html that `npm run build:site` writes")
+        return directory
 
     @field_validator("encryption_keys", mode="before")
     @classmethod

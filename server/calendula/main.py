@@ -13,6 +13,7 @@ from calendula.middleware.access_log import AccessLogMiddleware
 from calendula.middleware.body_limit import BodyLimitMiddleware
 from calendula.middleware.security_headers import SecurityHeadersMiddleware
 from calendula.notifications.push import PushSender
+from calendula.site.router import add_site_routes
 
 
 def create_app(
@@ -28,6 +29,8 @@ def create_app(
         await engine.dispose()
 
     app = create_api(manage_connections)
+    if settings.site_directory is not None:
+        add_site_routes(app, settings.site_directory, settings.public_url)
     app.add_middleware(BodyLimitMiddleware)
     app.add_middleware(SecurityHeadersMiddleware)
     app.add_middleware(AccessLogMiddleware)
