@@ -7,7 +7,7 @@ from pydantic import TypeAdapter, ValidationError
 
 from calendula.fields import Instant, LocalDate
 from calendula.middleware.body_limit import MEBIBYTE
-from tests.support.responses import get_error, get_field_errors
+from tests.support.responses import read_error, read_field_errors
 
 JSON_HEADERS = {"Content-Type": "application/json"}
 
@@ -23,17 +23,17 @@ async def test_responses_forbid_caching_and_referrers(api, path):
 
 
 async def test_an_unknown_route_gets_an_error_body(http):
-    assert get_error(await http.get("/no-such-route")) == (404, "not_found")
+    assert read_error(await http.get("/no-such-route")) == (404, "not_found")
 
 
 async def test_an_unknown_method_gets_an_error_body(http):
-    assert get_error(await http.delete("/health")) == (405, "method_not_allowed")
+    assert read_error(await http.delete("/health")) == (405, "method_not_allowed")
 
 
 async def test_a_body_over_one_mebibyte_is_refused(http):
     response = await http.post("/auth/login", json={"email": "x" * MEBIBYTE})
 
-    assert get_error(response) == (413, "body_too_large")
+    assert read_error(response) == (413, "body_too_large")
 
 
 async def test_a_chunked_body_is_refused_without_being_read_to_its_end(http):
@@ -47,7 +47,7 @@ async def test_a_chunked_body_is_refused_without_being_read_to_its_end(http):
 
     response = await http.post("/auth/login", content=generate_chunks(), headers=JSON_HEADERS)
 
-    assert get_error(response) == (413, "body_too_large")
+    assert read_error(response) == (413, "body_too_large")
     assert chunk_count == 2
 
 
@@ -62,7 +62,7 @@ async def test_an_import_may_exceed_one_mebibyte(api):
 async def test_an_import_over_twenty_mebibytes_is_refused(api):
     response = await api.post("/clients/import", content=b"x" * (20 * MEBIBYTE + 1))
 
-    assert get_error(response) == (413, "body_too_large")
+    assert read_error(response) == (413, "body_too_large")
 
 
 @pytest.mark.parametrize(
@@ -73,7 +73,7 @@ async def test_an_import_over_twenty_mebibytes_is_refused(api):
 async def test_a_malformed_body_is_a_client_error(api, content):
     response = await api.patch("/practitioner", content=content, headers=JSON_HEADERS)
 
-    assert get_error(response) in [(400, "bad_request"), (422, "validation_failed")]
+    assert read_error(response) in [(400, "bad_request"), (422, "validation_failed")]
 
 
 @pytest.mark.parametrize("field", ["display_name", "intro", "timezone", "slug", "phone"])
@@ -83,7 +83,7 @@ async def test_text_that_postgresql_cannot_store_is_refused(api, field, text):
 
     response = await api.patch("/practitioner", content=content, headers=JSON_HEADERS)
 
-    assert get_field_errors(response).keys() == {field}
+    assert read_field_errors(response).keys() == {field}
 
 
 async def test_a_line_break_in_single_line_text_becomes_a_space(api):

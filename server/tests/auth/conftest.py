@@ -1,7 +1,6 @@
 import pytest
 
-from tests.support.factory import PASSWORD
-from tests.support.responses import build_auth_headers
+from tests.support.factory import PASSWORD, build_auth_headers
 
 
 @pytest.fixture

@@ -1,7 +1,7 @@
 import pytest
 
 from tests.support.factory import PASSWORD
-from tests.support.responses import get_error
+from tests.support.responses import read_error
 
 PASSWORD_CHANGE = {"current_password": PASSWORD, "password": "a new password"}
 EMAIL_CHANGE = {"password": PASSWORD, "email": "anna.moreau@example.com"}
@@ -22,7 +22,7 @@ async def test_unlock_accepts_the_password(api):
 async def test_an_incorrect_password_gets_403_and_changes_nothing(api, log_in, path, body):
     response = await api.post(path, json=body)
 
-    assert get_error(response) == (403, "invalid_password")
+    assert read_error(response) == (403, "invalid_password")
     assert (await log_in()).status_code == 200
 
 
@@ -62,4 +62,4 @@ async def test_a_repeated_email_change_succeeds(api):
 async def test_an_email_change_refuses_another_accounts_email(api, factory):
     await factory.create_account(EMAIL_CHANGE["email"])
 
-    assert get_error(await api.post("/auth/email", json=EMAIL_CHANGE)) == (409, "email_taken")
+    assert read_error(await api.post("/auth/email", json=EMAIL_CHANGE)) == (409, "email_taken")

@@ -2,7 +2,7 @@ import asyncio
 
 import pytest
 
-from tests.support.responses import get_error
+from tests.support.responses import read_error
 
 
 async def fail_logins(log_in, attempt_count, **arguments):
@@ -25,7 +25,7 @@ async def test_an_unknown_email_and_an_incorrect_password_get_the_same_answer(lo
     incorrect_password = await log_in("incorrect")
     unknown_email = await log_in(email="nobody@example.com")
 
-    assert get_error(incorrect_password) == (403, "invalid_credentials")
+    assert read_error(incorrect_password) == (403, "invalid_credentials")
     assert unknown_email.json() == incorrect_password.json()
 
 
@@ -35,7 +35,7 @@ async def test_ten_failures_block_even_the_correct_password(log_in, clock):
 
     response = await log_in()
 
-    assert get_error(response) == (429, "rate_limited")
+    assert read_error(response) == (429, "rate_limited")
     assert response.headers["Retry-After"] == "600"
 
 
@@ -79,4 +79,4 @@ async def test_concurrent_failures_are_counted_across_processes(log_in, start_ap
 async def test_a_malformed_authorization_header_gets_401(http, authorization):
     response = await http.get("/practitioner", headers={"Authorization": authorization})
 
-    assert get_error(response) == (401, "invalid_token")
+    assert read_error(response) == (401, "invalid_token")

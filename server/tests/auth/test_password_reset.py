@@ -7,7 +7,7 @@ from calendula.auth.models import PasswordResetToken
 from calendula.notifications.models import OutboxEmail
 from calendula.tokens import hash_token
 from tests.support.factory import PASSWORD
-from tests.support.responses import get_error, get_field_errors
+from tests.support.responses import read_error, read_field_errors
 
 NEW_PASSWORD = "a new password"
 
@@ -84,19 +84,19 @@ async def test_a_reset_lifts_the_login_block(http, reset_token, log_in):
 async def test_a_token_works_once(http, reset_token):
     await confirm_reset(http, reset_token)
 
-    assert get_error(await confirm_reset(http, reset_token)) == (400, "invalid_reset_token")
+    assert read_error(await confirm_reset(http, reset_token)) == (400, "invalid_reset_token")
 
 
 async def test_a_token_expires_after_an_hour(http, reset_token, clock):
     clock.advance(hours=1)
 
-    assert get_error(await confirm_reset(http, reset_token)) == (400, "invalid_reset_token")
+    assert read_error(await confirm_reset(http, reset_token)) == (400, "invalid_reset_token")
 
 
 async def test_a_short_password_does_not_use_up_the_token(http, reset_token):
     refusal = await confirm_reset(http, reset_token, "short")
 
-    assert get_field_errors(refusal) == {"password": "too_short"}
+    assert read_field_errors(refusal) == {"password": "too_short"}
     assert (await confirm_reset(http, reset_token)).status_code == 204
 
 

@@ -3,7 +3,8 @@ import asyncio
 from pydantic import SecretStr
 
 from calendula.auth.access_tokens import decode_access_token, encode_access_token
-from tests.support.responses import build_auth_headers, get_error
+from tests.support.factory import build_auth_headers
+from tests.support.responses import read_error
 
 
 async def test_an_access_token_lasts_fifteen_minutes(tokens, use_access_token, clock):
@@ -52,7 +53,7 @@ async def test_using_the_new_access_token_revokes_the_previous_refresh_token(
 ):
     await use_access_token((await refresh(tokens)).json())
 
-    assert get_error(await refresh(tokens)) == (401, "invalid_token")
+    assert read_error(await refresh(tokens)) == (401, "invalid_token")
 
 
 async def test_using_the_new_refresh_token_revokes_the_previous_one(tokens, refresh):

@@ -5,7 +5,8 @@ from sqlalchemy import select
 
 from calendula.auth.models import Account, RefreshToken
 from calendula.tokens import hash_token
-from tests.support.responses import build_auth_headers, get_error, get_field_errors
+from tests.support.factory import build_auth_headers
+from tests.support.responses import read_error, read_field_errors
 
 CREDENTIALS = {"email": "lea@example.com", "password": "a long password"}
 
@@ -15,7 +16,7 @@ async def test_signup_signs_in_an_account_that_needs_onboarding(http):
 
     assert response.status_code == 201
     profile = await http.get("/practitioner", headers=build_auth_headers(response.json()))
-    assert get_error(profile) == (404, "onboarding_required")
+    assert read_error(profile) == (404, "onboarding_required")
 
 
 async def test_signup_stores_only_hashes(http, factory):
@@ -31,7 +32,7 @@ async def test_signup_stores_only_hashes(http, factory):
 async def test_signup_refuses_a_taken_email_in_any_case(http, practitioner):
     response = await http.post("/auth/signup", json=CREDENTIALS | {"email": "ANNA@example.com"})
 
-    assert get_error(response) == (409, "email_taken")
+    assert read_error(response) == (409, "email_taken")
 
 
 async def test_concurrent_signups_create_one_account(http):
@@ -53,4 +54,4 @@ async def test_concurrent_signups_create_one_account(http):
 async def test_signup_reports_the_invalid_field(http, field, value, code):
     response = await http.post("/auth/signup", json=CREDENTIALS | {field: value})
 
-    assert get_field_errors(response) == {field: code}
+    assert read_field_errors(response) == {field: code}

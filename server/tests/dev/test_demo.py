@@ -8,7 +8,7 @@ import pytest
 from dev.demo.content import DEMO_EMAIL, DEMO_PASSWORD, TODAY_APPOINTMENTS
 from dev.demo.practice import seed_demo_practice
 from dev.demo.schedule import plan_time_off, plan_visits
-from tests.support.responses import build_auth_headers
+from tests.support.factory import build_auth_headers
 
 PARIS = ZoneInfo("Europe/Paris")
 

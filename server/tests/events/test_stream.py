@@ -7,9 +7,9 @@ import pytest
 from sqlalchemy import text
 
 from calendula.auth.access_tokens import decode_access_token, encode_access_token
-from tests.support.factory import PASSWORD
+from tests.support.factory import PASSWORD, build_auth_headers
 from tests.support.processes import TIMEOUT_SECONDS, wait_until
-from tests.support.responses import build_auth_headers, get_error
+from tests.support.responses import read_error
 from tests.support.streams import open_event_stream
 
 
@@ -122,4 +122,4 @@ async def test_a_lost_listener_ends_streams_and_reconnects(process, api, headers
 
 async def test_a_stream_is_refused_while_the_listener_is_down(api):
     # The in-process API runs no lifespan, so its listener never connects.
-    assert get_error(await api.get("/events")) == (503, "service_unavailable")
+    assert read_error(await api.get("/events")) == (503, "service_unavailable")

@@ -2,7 +2,7 @@ import asyncio
 
 import pytest
 
-from tests.support.responses import get_error, get_field_errors
+from tests.support.responses import read_error, read_field_errors
 
 SERVICE = {"name": "Consultation", "duration_min": 60, "price_cents": 6000, "colour": "#2F7D6B"}
 MONDAY_MORNING = {"weekday": 0, "start_time": "09:00", "end_time": "12:00"}
@@ -98,8 +98,8 @@ async def test_a_refused_service_rolls_everything_back(new_account, factory, pra
 
     response = await new_account.post("/onboarding", json=BODY | {"services": services})
 
-    assert get_error(response) == (404, "not_found")
-    assert get_error(await new_account.get("/practitioner")) == (404, "onboarding_required")
+    assert read_error(response) == (404, "not_found")
+    assert read_error(await new_account.get("/practitioner")) == (404, "onboarding_required")
 
 
 @pytest.mark.parametrize(
@@ -121,4 +121,4 @@ async def test_a_refused_service_rolls_everything_back(new_account, factory, pra
 async def test_onboarding_reports_the_invalid_field(new_account, overrides, expected):
     response = await new_account.post("/onboarding", json=BODY | overrides)
 
-    assert get_field_errors(response) == expected
+    assert read_field_errors(response) == expected

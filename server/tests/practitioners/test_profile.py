@@ -3,7 +3,7 @@ import asyncio
 import pytest
 
 from tests.support.factory import PASSWORD
-from tests.support.responses import get_error, get_field_errors
+from tests.support.responses import read_error, read_field_errors
 
 
 async def test_an_update_changes_only_the_sent_fields(api):
@@ -73,13 +73,13 @@ async def test_push_is_available_with_a_sender(api, push_sender):
 async def test_an_update_reports_the_invalid_field(api, field, value, code):
     response = await api.patch("/practitioner", json={field: value})
 
-    assert get_field_errors(response) == {field: code}
+    assert read_field_errors(response) == {field: code}
 
 
 async def test_deletion_needs_the_password(api):
     response = await api.request("DELETE", "/practitioner", json={"password": "incorrect"})
 
-    assert get_error(response) == (403, "invalid_password")
+    assert read_error(response) == (403, "invalid_password")
     assert (await api.get("/practitioner")).status_code == 200
 
 

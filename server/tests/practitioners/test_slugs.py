@@ -5,7 +5,7 @@ from hypothesis import given
 from hypothesis import strategies as st
 
 from calendula.practitioners.slugs import derive_slug
-from tests.support.responses import get_error, get_field_errors
+from tests.support.responses import read_error, read_field_errors
 
 
 @pytest.mark.parametrize(
@@ -48,11 +48,11 @@ async def test_another_practitioners_current_and_earlier_slugs_are_taken(api, fa
 
     response = await api.patch("/practitioner", json={"slug": slug}, headers=other_headers)
 
-    assert get_error(response) == (409, "slug_taken")
+    assert read_error(response) == (409, "slug_taken")
 
 
 @pytest.mark.parametrize("slug", ["ab", "a" * 51, "Anna", "anna moreau", "léa", "anna\n"])
 async def test_an_invalid_slug_is_refused(api, slug):
     response = await api.patch("/practitioner", json={"slug": slug})
 
-    assert get_field_errors(response) == {"slug": "invalid_slug"}
+    assert read_field_errors(response) == {"slug": "invalid_slug"}

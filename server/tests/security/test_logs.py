@@ -6,7 +6,7 @@ from sqlalchemy.exc import IntegrityError
 
 from calendula.logs import RedactingFormatter
 from tests.support.processes import wait_until
-from tests.support.responses import get_error
+from tests.support.responses import read_error
 
 NOTE = "Suspected disc herniation"
 
@@ -73,5 +73,5 @@ async def test_an_unexpected_error_gets_an_error_body_and_a_redacted_traceback(
         return "SQLSTATE 23514 reject_all" in process.log_path.read_text()
 
     await wait_until(is_logged)
-    assert get_error(response) == (500, "internal_error")
+    assert read_error(response) == (500, "internal_error")
     assert "Ondine" not in process.log_path.read_text()

@@ -3,7 +3,7 @@ from uuid import uuid4
 
 import pytest
 
-from tests.support.responses import get_error, get_field_errors
+from tests.support.responses import read_error, read_field_errors
 
 BODY = {"name": "Follow-up", "duration_min": 45, "price_cents": 6000, "colour": "#6B5BC4"}
 
@@ -67,7 +67,7 @@ async def test_creates_and_updates_report_the_invalid_field(api, path, field, va
     creation = await api.post("/services", json=BODY | {field: value})
     update = await api.patch(path, json={field: value})
 
-    assert get_field_errors(creation) == get_field_errors(update) == {field: code}
+    assert read_field_errors(creation) == read_field_errors(update) == {field: code}
 
 
 async def test_a_stale_expected_value_conflicts_and_changes_nothing(api, path):
@@ -75,7 +75,7 @@ async def test_a_stale_expected_value_conflicts_and_changes_nothing(api, path):
 
     response = await api.patch(path, json=body)
 
-    assert get_error(response) == (409, "edit_conflict")
+    assert read_error(response) == (409, "edit_conflict")
     assert (await api.get(path)).json()["name"] == "Follow-up"
 
 
@@ -115,4 +115,4 @@ async def test_a_service_with_appointments_cannot_be_deleted(
 ):
     await factory.create_appointment(practitioner, service=service, status="cancelled")
 
-    assert get_error(await api.delete(path)) == (409, "service_in_use")
+    assert read_error(await api.delete(path)) == (409, "service_in_use")

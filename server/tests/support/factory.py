@@ -60,7 +60,8 @@ class Factory:
         """Sign in an account or a practitioner, with a token that outlasts clock changes."""
         auth_session = await self.save(AuthSession(account_id=owner.id, expires_at=DISTANT_FUTURE))
         claims = AccessClaims(owner.id, auth_session.id, uuid4(), DISTANT_FUTURE)
-        return {"Authorization": f"Bearer {encode_access_token(claims, self.settings.jwt_secret)}"}
+        access_token = encode_access_token(claims, self.settings.jwt_secret)
+        return build_auth_headers({"access_token": access_token})
 
     async def create_practitioner(self, email=None, **fields):
         defaults = {
@@ -154,3 +155,7 @@ class Factory:
             "created_at": self.clock(),
         }
         return await self.save(Payment(**defaults | fields))
+
+
+def build_auth_headers(tokens):
+    return {"Authorization": f"Bearer {tokens['access_token']}"}
