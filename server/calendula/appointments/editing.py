@@ -59,8 +59,9 @@ async def edit_appointment(
     appointment.updated_at = now
 
     takes_new_time = interval != previous_interval or not was_occupying
-    if appointment.occupies_time and takes_new_time and not body.get("allow_overlap", False):
-        await reject_overlaps(session, edited)
+    occupying = [item for item in edited if item.occupies_time]
+    if occupying and takes_new_time and not body.get("allow_overlap", False):
+        await reject_overlaps(session, occupying)
     has_new_recipient = context.client.email != previous_client.email
     topic = _get_email_topic(status, changes, has_new_recipient=has_new_recipient)
     if topic and body.get("notify_client", True):
@@ -157,10 +158,8 @@ async def _apply_time_and_status(
 def _get_email_topic(
     status: AppointmentStatus, changes: Mapping[str, Any], *, has_new_recipient: bool
 ) -> AppointmentChange | None:
-    if status == AppointmentStatus.CANCELLED and "status" in changes:
-        return AppointmentChange.CANCELLED
-    if status != AppointmentStatus.BOOKED:
-        return None
+    if status == AppointmentStatus.CANCELLED:
+        return AppointmentChange.CANCELLED if "status" in changes else None
     if has_new_recipient:
         return AppointmentChange.BOOKED
     return AppointmentChange.MOVED if "starts_at" in changes else None

@@ -31,5 +31,6 @@ async def reassign_appointment(
         appointment.email_failed = False
         reset_reminder(appointment, now)
     await reassign_payments(session, appointment)
+    await publish_data_change(session, client.practitioner_id, Resource.PAYMENTS)
     await publish_data_change(session, client.practitioner_id, Resource.CLIENTS, previous_client.id)
     await restore_archived_client(session, client)
