@@ -43,7 +43,12 @@ export function BrowserDateTimePicker(props: DateTimePickerProps): ReactElement 
         max={maximum}
         required
         style={INPUT_STYLE}
-        onKeyUp={(event) => event.key === 'Enter' && confirmValue()}
+        onKeyDown={(event) => {
+          if (event.key === 'Enter') {
+            event.preventDefault();
+            confirmValue();
+          }
+        }}
       />
     </PickerSheet>
   );

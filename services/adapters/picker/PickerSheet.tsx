@@ -9,7 +9,7 @@ interface PickerSheetProps {
   children: ReactNode;
 }
 
-/** A native modal, so that it also opens above a modal route. */
+/** A native modal, so that it also opens above a modal route. The backdrop is last in focus order. */
 export function PickerSheet({
   title,
   confirmLabel,
@@ -19,8 +19,7 @@ export function PickerSheet({
 }: PickerSheetProps): ReactElement {
   return (
     <Modal transparent animationType="fade" aria-label={title} onRequestClose={onCancel}>
-      <View className="flex-1 bg-foreground/40" onAccessibilityEscape={onCancel}>
-        <Pressable className="flex-1" accessible={false} tabIndex={-1} onPress={onCancel} />
+      <View className="flex-1 flex-col-reverse bg-foreground/40" onAccessibilityEscape={onCancel}>
         <View className="gap-3 rounded-t-sheet bg-surface px-5 pb-10 pt-5">
           <Text role="heading" className="font-poppins-semibold text-heading text-foreground">
             {title}
@@ -34,6 +33,7 @@ export function PickerSheet({
             <Text className="font-poppins-semibold text-body text-foreground">{confirmLabel}</Text>
           </Pressable>
         </View>
+        <Pressable className="flex-1" accessible={false} tabIndex={-1} onPress={onCancel} />
       </View>
     </Modal>
   );
