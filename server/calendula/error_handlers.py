@@ -22,6 +22,7 @@ from calendula.errors import (
     InvalidFieldsError,
     NotFoundError,
 )
+from calendula.middleware.security_headers import DEFAULT_HEADERS
 
 logger = logging.getLogger(__name__)
 
@@ -102,9 +103,12 @@ def register_error_handlers(app: FastAPI) -> None:
 
     @app.exception_handler(Exception)
     async def handle_unexpected_error(_request: Request, _error: Exception) -> JSONResponse:
-        """Starlette raises the exception again after this response, so the server logs it."""
+        """Runs outside all middleware. Starlette then raises again, so the server logs it."""
         return build_error_response(
             ApiError(
-                HTTPStatus.INTERNAL_SERVER_ERROR, ErrorCode.INTERNAL_ERROR, "Unexpected error."
+                HTTPStatus.INTERNAL_SERVER_ERROR,
+                ErrorCode.INTERNAL_ERROR,
+                "Unexpected error.",
+                headers=DEFAULT_HEADERS,
             )
         )
