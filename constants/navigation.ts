@@ -5,3 +5,6 @@ export const STACK_SCREEN_OPTIONS = {
   headerShown: false,
   contentStyle: { backgroundColor: colors.background },
 } as const;
+
+/** The tab bar reaches up by this much over the screen, which shows in its rounded corners. */
+export const TAB_BAR_OVERLAP = 20;

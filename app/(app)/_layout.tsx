@@ -2,6 +2,7 @@ import { Stack } from 'expo-router';
 import type { ReactElement } from 'react';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
+import { BookingToasts } from '@/components/agenda/BookingToasts';
 import { OverlayHost } from '@/components/shell/OverlayHost';
 import { PracticeGate } from '@/components/shell/PracticeGate';
 import { ConnectionBanner } from '@/components/sync/ConnectionBanner';
@@ -14,6 +15,7 @@ export default function SignedInLayout(): ReactElement {
   return (
     <PracticeGate>
       <OverlayHost>
+        <BookingToasts />
         <ConnectionBanner />
         {/* Measures the insets again: under the connection banner the top inset is zero. */}
         <SafeAreaProvider>

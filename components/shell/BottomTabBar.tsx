@@ -6,16 +6,22 @@ import { Pressable, View } from 'react-native';
 
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
+import { TAB_BAR_OVERLAP } from '@/constants/navigation';
 import { shadows } from '@/constants/tokens';
+import { useAgendaStore } from '@/stores/agenda';
 
 type TabName = 'agenda' | 'clients' | 'payments' | 'practice';
 
-/** The bar reaches up by this much over the screen, whose content shows in its rounded corners. */
-const OVERLAP = 20;
 const MIN_BOTTOM_PADDING = 10;
 
 export function BottomTabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
   const { t } = useTranslation();
+
+  function openAppointmentForm(): void {
+    const isOnAgenda = state.routes[state.index]?.name === 'agenda';
+    const date = isOnAgenda ? useAgendaStore.getState().selectedDate : null;
+    router.push({ pathname: '/new-appointment', params: date ? { date } : {} });
+  }
 
   function renderTab(name: TabName, icon: IconName): ReactElement {
     const isSelected = state.routes[state.index]?.name === name;
@@ -45,7 +51,7 @@ export function BottomTabBar({ state, navigation, insets }: BottomTabBarProps): 
     <View
       className="flex-row rounded-t-sheet bg-primary px-1"
       style={{
-        marginTop: -OVERLAP,
+        marginTop: -TAB_BAR_OVERLAP,
         paddingBottom: Math.max(insets.bottom, MIN_BOTTOM_PADDING),
         boxShadow: shadows.bar,
       }}
@@ -55,7 +61,7 @@ export function BottomTabBar({ state, navigation, insets }: BottomTabBarProps): 
       <Pressable
         role="button"
         aria-label={t('common.tabs.newAppointment')}
-        onPress={() => router.push('/new-appointment')}
+        onPress={openAppointmentForm}
         className="mx-1 -mt-4 h-[60px] w-[60px] items-center justify-center rounded-full border-4 border-primary bg-foreground active:bg-inverse-raised"
       >
         <Icon name="plus" size={26} color="primary" />

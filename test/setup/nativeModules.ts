@@ -63,3 +63,7 @@ jest.mock('expo/fetch', () => ({ fetch: jest.fn() }));
 
 // It renders a sheet's content without `present()`. `Sheet` is mounted only while open.
 jest.mock('@gorhom/bottom-sheet', () => jest.requireActual('@gorhom/bottom-sheet/mock'));
+
+// expo-router's test library installs this mock, whose shared values do not survive a render and
+// which has no frame callbacks. Reanimated itself runs under Jest.
+jest.mock('react-native-reanimated/mock', () => jest.requireActual('react-native-reanimated'));

@@ -1,0 +1,52 @@
+import { useCallback, useEffect, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { ActivityButton } from '@/components/agenda/ActivityButton';
+import { AgendaHeader } from '@/components/agenda/AgendaHeader';
+import { MonthView } from '@/components/agenda/MonthView';
+import { TimeGridView } from '@/components/agenda/TimeGridView';
+import { Screen } from '@/components/ui/Screen';
+import { SegmentedControl } from '@/components/ui/SegmentedControl';
+import { useAgendaPeriod } from '@/hooks/agenda/useAgendaPeriod';
+import { useDateParameter } from '@/hooks/agenda/useDateParameter';
+import { resetAgenda, showAgendaDate } from '@/stores/agenda';
+import { AGENDA_VIEWS, type AgendaView } from '@/utils/agendaPeriods';
+import type { LocalDate } from '@/utils/dates';
+
+export function AgendaScreen(): ReactElement {
+  const { t } = useTranslation();
+  const [view, setView] = useState<AgendaView>('day');
+  const period = useAgendaPeriod(view);
+  useDateParameter();
+  // The screen unmounts at sign-out, and the next account starts on today.
+  useEffect(() => resetAgenda, []);
+
+  const openDate = useCallback((date: LocalDate) => {
+    showAgendaDate(date);
+    setView('day');
+  }, []);
+
+  return (
+    <Screen isScrollable={false} header={<AgendaHeader view={view} period={period} />}>
+      <View className="gap-2.5 px-5 pb-2.5">
+        <View className="flex-row items-center gap-2">
+          <View className="flex-1">
+            <SegmentedControl
+              label={t('agenda.viewLabel')}
+              options={AGENDA_VIEWS.map((value) => ({ value, label: t(`agenda.view.${value}`) }))}
+              value={view}
+              onChange={setView}
+            />
+          </View>
+          <ActivityButton />
+        </View>
+      </View>
+      {view === 'month' ? (
+        <MonthView period={period} onOpenDate={openDate} />
+      ) : (
+        <TimeGridView key={view} view={view} period={period} onOpenDate={openDate} />
+      )}
+    </Screen>
+  );
+}

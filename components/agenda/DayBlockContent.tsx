@@ -1,0 +1,63 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import type { BlockFaceProps } from '@/components/agenda/BlockFace';
+import { BlockMarks } from '@/components/agenda/BlockMarks';
+import { GridText } from '@/components/agenda/GridText';
+import { PaymentSymbol } from '@/components/agenda/PaymentSymbol';
+import { PaymentBadge } from '@/components/appointments/PaymentBadge';
+import { useGridContext } from '@/hooks/agenda/useGridContext';
+import { joinDetails } from '@/utils/text';
+
+const TWO_LINE_HEIGHT = 36;
+const PADDED_HEIGHT = 52;
+const BADGE_MIN_WIDTH = 220;
+
+export function DayBlockContent({ appointment, details, size }: BlockFaceProps): ReactElement {
+  const { t } = useTranslation();
+  const { formatter } = useGridContext();
+  const { starts_at, ends_at, status, payment_state } = appointment;
+  const hasTwoLines = size.height >= TWO_LINE_HEIGHT;
+  const isPadded = size.height >= PADDED_HEIGHT;
+  const isWide = size.width >= BADGE_MIN_WIDTH;
+  const isNoShow = status === 'no_show';
+
+  return (
+    <View
+      className={`flex-1 ${isWide ? 'pl-4 pr-2.5' : 'pl-2.5 pr-1.5'} ${isPadded ? 'pt-2' : 'justify-center'}`}
+    >
+      <View className="flex-row items-center gap-1.5">
+        <GridText
+          variant={isPadded && isWide ? 'body' : 'secondary'}
+          weight="semibold"
+          color={isNoShow ? 'muted' : 'foreground'}
+          className={`shrink ${isNoShow ? 'line-through' : ''}`}
+        >
+          {appointment.client_name}
+        </GridText>
+        <BlockMarks
+          marks={isWide ? details.marks : details.marks.slice(0, 1)}
+          color={details.color}
+          size={13}
+        />
+        {!hasTwoLines && <GridText color="muted">{formatter.formatTime(starts_at)}</GridText>}
+        <View className="ml-auto">
+          {isWide && hasTwoLines ? (
+            <PaymentBadge state={payment_state} />
+          ) : (
+            <PaymentSymbol state={payment_state} />
+          )}
+        </View>
+      </View>
+      {hasTwoLines && (
+        <GridText variant={isPadded && isWide ? 'secondary' : 'caption'} color="muted">
+          {joinDetails(
+            formatter.formatTimeRange(starts_at, ends_at),
+            isNoShow ? t('agenda.mark.no_show') : details.serviceName,
+          )}
+        </GridText>
+      )}
+    </View>
+  );
+}

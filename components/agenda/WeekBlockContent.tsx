@@ -1,0 +1,61 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import type { BlockFaceProps } from '@/components/agenda/BlockFace';
+import { BlockMarks } from '@/components/agenda/BlockMarks';
+import { GridText } from '@/components/agenda/GridText';
+import { PaymentSymbol } from '@/components/agenda/PaymentSymbol';
+import { WEEK_TEXT_STYLE } from '@/constants/agenda';
+import { useGridContext } from '@/hooks/agenda/useGridContext';
+import { removeDayPeriod } from '@/utils/agendaLabels';
+
+const TWO_LINE_HEIGHT = 24;
+const THREE_LINE_HEIGHT = 38;
+const TIME_MIN_WIDTH = 33;
+/** Wider than any column, so that the block cuts the text and no letter is lost to an ellipsis. */
+const UNTRUNCATED_STYLE = { width: 200, maxWidth: 200 };
+
+export function WeekBlockContent({ appointment, details, size }: BlockFaceProps): ReactElement {
+  const { formatter } = useGridContext();
+  const isNoShow = appointment.status === 'no_show';
+  const hasTwoLines = size.height >= TWO_LINE_HEIGHT;
+  const hasThreeLines = size.height >= THREE_LINE_HEIGHT;
+  const hasRoomForTime = size.width >= TIME_MIN_WIDTH;
+  const symbol = <PaymentSymbol state={appointment.payment_state} />;
+  const name = (
+    <GridText
+      weight="semibold"
+      color={isNoShow ? 'muted' : 'foreground'}
+      className={isNoShow ? 'line-through' : ''}
+      style={[WEEK_TEXT_STYLE, !(hasRoomForTime && hasTwoLines) && UNTRUNCATED_STYLE]}
+    >
+      {appointment.client_name.split(' ')[0]}
+    </GridText>
+  );
+
+  if (!hasTwoLines) {
+    return (
+      <View className="flex-1 flex-row items-center gap-px pl-1 pr-0.5">
+        <View className="flex-1 overflow-hidden">{name}</View>
+        {symbol}
+      </View>
+    );
+  }
+
+  return (
+    <View className={`flex-1 px-[3px] ${hasThreeLines ? 'pt-1' : 'pt-[3px]'}`}>
+      {name}
+      {hasThreeLines && hasRoomForTime && (
+        <GridText color="muted" style={[WEEK_TEXT_STYLE, UNTRUNCATED_STYLE]}>
+          {removeDayPeriod(formatter.formatTime(appointment.starts_at))}
+        </GridText>
+      )}
+      <View className="absolute inset-x-[3px] bottom-0.5 flex-row items-center justify-end gap-0.5">
+        {hasRoomForTime && (
+          <BlockMarks marks={details.marks.slice(0, 2)} color={details.color} size={9} />
+        )}
+        {symbol}
+      </View>
+    </View>
+  );
+}
