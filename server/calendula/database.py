@@ -24,6 +24,8 @@ from calendula.config import Settings
 from calendula.encryption import register_encryption_keys
 
 CONNECT_TIMEOUT_SECONDS = 5
+# JIT compilation of a query such as a page of clients takes longer than running it.
+SESSION_OPTIONS = "-c timezone=UTC -c jit=off"
 
 SessionFactory = async_sessionmaker[AsyncSession]
 
@@ -81,7 +83,7 @@ def create_database_engine(settings: Settings) -> AsyncEngine:
         max_overflow=0,
         pool_pre_ping=True,
         hide_parameters=True,
-        connect_args={"options": "-c timezone=UTC", "connect_timeout": CONNECT_TIMEOUT_SECONDS},
+        connect_args={"options": SESSION_OPTIONS, "connect_timeout": CONNECT_TIMEOUT_SECONDS},
     )
     register_encryption_keys(engine.dialect, settings.encryption_keys)
     return engine
