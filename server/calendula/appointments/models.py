@@ -48,7 +48,13 @@ class Appointment(OwnedRecord):
         ),
         CheckConstraint("price_cents >= 0", name="price"),
         Index(None, "practitioner_id", "starts_at"),
-        Index(None, "client_id", "starts_at"),
+        # Covers the visit summaries of the client list, which then read no table page.
+        Index(
+            None,
+            "client_id",
+            "starts_at",
+            postgresql_include=["id", "status", "price_cents", "currency", "service_id"],
+        ),
         Index(None, "service_id"),
         Index(None, "series_id", postgresql_where=text("series_id IS NOT NULL")),
         Index(
