@@ -529,6 +529,7 @@ def upgrade() -> None:
         "appointments",
         ["client_id", "starts_at"],
         unique=False,
+        postgresql_include=["id", "status", "price_cents", "currency", "service_id"],
     )
     op.create_index(
         "appointments_pending_reminder_idx",
@@ -679,7 +680,11 @@ def downgrade() -> None:
             "status = 'booked' AND reminder_enabled AND reminder_queued_at IS NULL"
         ),
     )
-    op.drop_index(op.f("appointments_client_id_starts_at_idx"), table_name="appointments")
+    op.drop_index(
+        op.f("appointments_client_id_starts_at_idx"),
+        table_name="appointments",
+        postgresql_include=["id", "status", "price_cents", "currency", "service_id"],
+    )
     op.drop_table("appointments")
     op.drop_index(op.f("series_client_id_idx"), table_name="series")
     op.drop_table("series")
