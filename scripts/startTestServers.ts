@@ -1,5 +1,6 @@
 import { execSync } from 'node:child_process';
 import http from 'node:http';
+import path from 'node:path';
 
 import serveStaticFiles from 'serve-handler';
 
@@ -15,6 +16,12 @@ function exportPreview(): void {
   });
 }
 
+/** The API serves the public pages, as it does in production. */
+function buildSite(): void {
+  execSync('npm run build:site', { stdio: 'inherit' });
+  process.env.SITE_DIRECTORY = path.resolve('site/dist');
+}
+
 function servePreview(): void {
   const options = { public: 'dev/dist', rewrites: [{ source: '**', destination: '/index.html' }] };
   http
@@ -25,11 +32,12 @@ function servePreview(): void {
 /** Playwright waits for the preview, so the preview listens last. */
 async function startTestServers(): Promise<void> {
   exportPreview();
+  buildSite();
   runProcesses(
     getBackendCommands({
       ports: TEST_PORTS,
       publicHost: 'localhost',
-      publicPort: TEST_PORTS.preview,
+      publicPort: TEST_PORTS.api,
     }),
   );
   await waitForPorts([TEST_PORTS.api, TEST_PORTS.smtp, TEST_PORTS.inbox]);

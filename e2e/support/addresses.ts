@@ -6,5 +6,6 @@ export const usesRunningServers = process.env.E2E_PREVIEW_URL !== undefined;
 
 export const PREVIEW_URL = process.env.E2E_PREVIEW_URL ?? `http://localhost:${TEST_PORTS.preview}`;
 export const API_URL = process.env.E2E_API_URL ?? `http://localhost:${TEST_PORTS.api}`;
-export const SITE_URL = process.env.E2E_SITE_URL ?? PREVIEW_URL;
+/** `npm run dev` serves the public pages from Metro; the test servers serve them from the API. */
+export const SITE_URL = process.env.E2E_SITE_URL ?? (usesRunningServers ? PREVIEW_URL : API_URL);
 export const INBOX_URL = process.env.E2E_INBOX_URL ?? `http://127.0.0.1:${TEST_PORTS.inbox}`;
