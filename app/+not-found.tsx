@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Platform, View } from 'react-native';
+import { View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { StatusMessage } from '@/components/ui/StatusMessage';
@@ -11,10 +11,7 @@ export default function UnknownRoute(): ReactElement {
   return (
     <View role="main" className="flex-1 bg-background px-5">
       <StatusMessage title={t('common.notFound.title')} message={t('common.notFound.message')}>
-        {/* A visitor of the booking site has no agenda. */}
-        {Platform.OS !== 'web' && (
-          <Button label={t('common.notFound.openAgenda')} onPress={() => router.replace('/')} />
-        )}
+        <Button label={t('common.notFound.openAgenda')} onPress={() => router.replace('/')} />
       </StatusMessage>
     </View>
   );

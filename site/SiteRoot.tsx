@@ -4,11 +4,7 @@ import type { ReactElement } from 'react';
 
 import { PublicSite } from '@/components/shell/PublicSite';
 
-const siteRoutes = require.context(
-  '../app',
-  true,
-  /^\.\/(_layout|\+not-found|\(public\)\/.*)\.tsx$/,
-);
+const siteRoutes = require.context('../app', true, /^\.\/(_layout|\(public\)\/.*)\.tsx$/);
 
 export function SiteRoot(): ReactElement {
   return <PublicSite routes={siteRoutes} />;
