@@ -24,9 +24,7 @@ export function useCachedAppointments(filter: AppointmentFilter): Appointment[] 
       }),
     [queryClient],
   );
-  const selectAppointments = useShallow(() =>
-    getCachedAppointments(queryClient).filter((record) => matchesFilter(record, filter)),
-  );
+  const selectAppointments = useShallow(() => getCachedAppointments(queryClient, filter));
   return useSyncExternalStore(subscribe, () => selectAppointments(undefined));
 }
 

@@ -27,11 +27,14 @@ export function useBackgroundSync(): void {
   const queryClient = useQueryClient();
   const foregroundCount = useForegroundCount();
   const isServerReachable = useSyncStore((state) => state.isServerReachable);
-  const timezone = useQuery(practitionerQuery).data?.timezone;
+  const { data: practitioner } = useQuery(practitionerQuery);
+  const timezone = practitioner?.timezone;
+  // Before onboarding the server refuses the stream, and the backoff would delay the first event.
+  const canSync = isServerReachable && practitioner !== null;
 
   useEffect(() => {
-    if (isServerReachable) return sessionManager.getAccount().startSync();
-  }, [sessionManager, isServerReachable, foregroundCount]);
+    if (canSync) return sessionManager.getAccount().startSync();
+  }, [sessionManager, canSync, foregroundCount]);
 
   // The months are unknown until the practitioner is, and their bounds follow the timezone.
   useEffect(() => {

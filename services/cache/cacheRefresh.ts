@@ -92,7 +92,7 @@ export async function refreshAppointment(
   queryClient: QueryClient,
   appointmentId: string,
 ): Promise<Appointment> {
-  const previous = getCachedAppointments(queryClient).find(({ id }) => id === appointmentId);
+  const [previous] = getCachedAppointments(queryClient, { id: appointmentId });
   const appointment = await fetchData<Appointment>(`/appointments/${appointmentId}`);
   storeRecord(queryClient, 'appointments', appointment);
   for (const clientId of new Set([appointment.client_id, (previous ?? appointment).client_id])) {
@@ -119,7 +119,9 @@ async function refreshActivity(queryClient: QueryClient): Promise<void> {
   const unseenAppointments = await fetchAppointments({ isUnseen: true });
   updateAppointmentLists(queryClient, (appointments) =>
     mergeRecords<Appointment>(
-      appointments.map((appointment) => ({ ...appointment, unseen_change: null })),
+      appointments.map((record) =>
+        record.unseen_change ? { ...record, unseen_change: null } : record,
+      ),
       unseenAppointments,
     ),
   );

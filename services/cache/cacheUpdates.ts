@@ -3,7 +3,7 @@ import type { QueryClient, QueryKey } from '@tanstack/react-query';
 import { offlineQueryKeys, type AppointmentListKey } from '@/services/cache/queryKeys';
 import type { Appointment, AvailabilityRule } from '@/types/models';
 import type { DeletableResource, Records, Resource } from '@/types/resources';
-import { matchesFilter } from '@/utils/appointmentFilter';
+import { matchesFilter, type AppointmentFilter } from '@/utils/appointmentFilter';
 import { mergeRecords } from '@/utils/projection';
 import { getFullName } from '@/utils/text';
 
@@ -46,11 +46,17 @@ export function updateAppointmentLists(
   }
 }
 
-export function getCachedAppointments(queryClient: QueryClient): Appointment[] {
+export function getCachedAppointments(
+  queryClient: QueryClient,
+  filter?: AppointmentFilter,
+): Appointment[] {
   const lists = queryClient.getQueriesData<Appointment[]>({
     queryKey: offlineQueryKeys.appointments,
   });
-  return mergeRecords(...lists.map(([, appointments]) => appointments ?? []));
+  const appointments = lists.flatMap(([, list]) => list ?? []);
+  return mergeRecords(
+    filter ? appointments.filter((record) => matchesFilter(record, filter)) : appointments,
+  );
 }
 
 export function storeAppointments(queryClient: QueryClient, appointments: Appointment[]): void {

@@ -1,4 +1,4 @@
-import { queryOptions } from '@tanstack/react-query';
+import { queryOptions, type QueryObserverOptions } from '@tanstack/react-query';
 
 import { api } from '@/services/api/client';
 import { toApiError } from '@/services/api/http';
@@ -74,8 +74,8 @@ export const extraHoursQuery = queryOptions({
   queryFn: () => fetchData<ExtraHours[]>('/extra-hours'),
 });
 
-export const getAppointmentsQuery = (filter: AppointmentFilter) =>
-  queryOptions({
-    queryKey: getAppointmentListKey(filter),
-    queryFn: () => fetchAppointments(filter),
-  });
+export function getAppointmentsQuery(
+  filter: AppointmentFilter,
+): QueryObserverOptions<Appointment[]> {
+  return { queryKey: getAppointmentListKey(filter), queryFn: () => fetchAppointments(filter) };
+}

@@ -22,6 +22,7 @@ export class AccountData {
   private readonly cachePersister: CachePersister;
   /** Orders writes and record refreshes, so that an older answer never replaces a newer one. */
   private readonly mutex = new Mutex();
+  private isSynchronizing = false;
   private isClosed = false;
 
   private constructor(
@@ -36,7 +37,7 @@ export class AccountData {
       sendWrite: (write) => this.sendWrite(write),
       onRejected: (write) => {
         writeRejections.emit(write);
-        this.refreshAll();
+        void this.synchronize();
       },
     });
   }
@@ -69,17 +70,25 @@ export class AccountData {
 
   /** Replays the queue, refreshes the cache and follows events until the result is called. */
   startSync(): () => void {
-    const synchronize = (): void => void this.writeQueue.replay().then(() => this.refreshAll());
-    synchronize();
+    void this.synchronize();
     return openEventStream({
       credentials: this.credentials,
       onEvent: (event) => void this.runRefresh(() => this.handleEvent(event)),
-      onReconnect: synchronize,
+      onReconnect: () => void this.synchronize(),
     });
   }
 
   refreshRecord(resource: ChangedResource, recordId: string | null): Promise<void> {
     return this.runRefresh(() => refreshRecord(this.queryClient, resource, recordId));
+  }
+
+  /** Replays the queue, then refreshes the cache once, however many callers asked meanwhile. */
+  private async synchronize(): Promise<void> {
+    if (this.isSynchronizing) return;
+    this.isSynchronizing = true;
+    await this.writeQueue.replay();
+    this.isSynchronizing = false;
+    this.refreshAll();
   }
 
   private refreshAll(): void {

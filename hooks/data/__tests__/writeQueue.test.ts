@@ -239,6 +239,20 @@ describe('rejection', () => {
     expect(app.getValue().sync.notSavedCount).toBe(0);
   });
 
+  test('several rejections in one replay reload the cache once', async () => {
+    const app = await renderPractice();
+    await app.setOffline(true);
+    await app.editNotes('Second');
+    await app.write((writes) =>
+      writes.updateRecord('appointments', appointment, { notes: 'Sore' }),
+    );
+    app.server.fail('PATCH', '/.*', 409, 'edit_conflict');
+    app.server.requests.length = 0;
+    await app.setOffline(false);
+    expect(app.getValue().sync.notSavedCount).toBe(2);
+    expect(app.server.getRequests('GET', '/clients')).toHaveLength(1);
+  });
+
   test('a rejected write reloads the record and stays listed after a restart', async () => {
     const app = await renderPractice();
     app.server.data.clients[0].notes = 'From the tablet';

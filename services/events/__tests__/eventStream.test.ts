@@ -1,0 +1,78 @@
+import { fetch } from 'expo/fetch';
+
+import { Credentials, setActiveCredentials } from '@/services/api/credentials';
+import { openEventStream } from '@/services/events/eventStream';
+import { FakeApi } from '@/test/fakeApi/FakeApi';
+
+let server;
+let listeners;
+let closeStream;
+
+function openStream() {
+  const credentials = new Credentials({
+    tokens: server.issueTokens(),
+    saveTokens: async () => {},
+    onRevoked: jest.fn(),
+  });
+  setActiveCredentials(credentials);
+  closeStream = openEventStream({ credentials, ...listeners });
+}
+
+beforeEach(() => {
+  jest.useFakeTimers();
+  jest.mocked(fetch).mockClear();
+  server = new FakeApi();
+  listeners = { onEvent: jest.fn(), onReconnect: jest.fn() };
+});
+
+afterEach(() => closeStream());
+
+test('an unreachable stream is retried after 1, 2 and 4 seconds', async () => {
+  server.setOffline(true);
+  openStream();
+  await jest.advanceTimersByTimeAsync(6999);
+  expect(fetch).toHaveBeenCalledTimes(3);
+
+  server.setOffline(false);
+  await jest.advanceTimersByTimeAsync(1);
+  expect(listeners.onReconnect).toHaveBeenCalledTimes(1);
+});
+
+test('a stream that ends with its token resumes with a new one', async () => {
+  openStream();
+  server.expireAccessToken();
+  server.closeStreams();
+  await jest.advanceTimersByTimeAsync(1000);
+  server.emit('data.changed', 'services', 'id');
+  await jest.advanceTimersByTimeAsync(0);
+  expect(listeners.onEvent).toHaveBeenCalledWith({
+    type: 'data.changed',
+    resource: 'services',
+    id: 'id',
+  });
+});
+
+test('pings keep one connection open', async () => {
+  openStream();
+  await jest.advanceTimersByTimeAsync(300_000);
+  expect(fetch).toHaveBeenCalledTimes(1);
+});
+
+test('a silent connection is replaced', async () => {
+  jest
+    .mocked(fetch)
+    .mockImplementationOnce(
+      (_url, { signal }) =>
+        new Promise((_resolve, reject) => signal.addEventListener('abort', reject)),
+    );
+  openStream();
+  await jest.advanceTimersByTimeAsync(41_000);
+  expect(listeners.onReconnect).toHaveBeenCalledTimes(1);
+});
+
+test('a closed stream does not reconnect', async () => {
+  openStream();
+  closeStream();
+  await jest.advanceTimersByTimeAsync(60_000);
+  expect(fetch).toHaveBeenCalledTimes(1);
+});
