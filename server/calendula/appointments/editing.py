@@ -111,7 +111,9 @@ def _apply_details(
     body: AppointmentUpdate,
     changes: Mapping[str, Any],
 ) -> None:
-    apply_changes(appointment, {name: changes[name] for name in _INDEPENDENT_FIELDS & {*changes}})
+    apply_changes(
+        appointment, {name: value for name, value in changes.items() if name in _INDEPENDENT_FIELDS}
+    )
     if "booked_name" in changes:
         appointment.booked_name = appointment.booked_phone = None
     if "service_id" in changes:
@@ -134,7 +136,7 @@ async def _apply_time_and_status(
 ) -> list[Appointment]:
     """Return `appointment`, followed by the occurrences that were moved or cancelled with it."""
     is_moved = interval != appointment.interval
-    is_cancelled = status == AppointmentStatus.CANCELLED != appointment.status
+    is_cancelled = status != appointment.status and status == AppointmentStatus.CANCELLED
     following = None
     if scope == SeriesScope.FOLLOWING and (is_moved or is_cancelled):
         following = await load_following(session, appointment)

@@ -64,9 +64,9 @@ async def preview_occurrences(
     ]
 
 
-def derive_occurrence_id(request_id: UUID, position: int) -> UUID:
+def derive_occurrence_id(series_id: UUID, request_id: UUID, position: int) -> UUID:
     """Return the id of a request's nth appointment, by which a replayed extension is recognized."""
-    return uuid5(request_id, str(position))
+    return uuid5(series_id, f"{request_id} {position}")
 
 
 def build_occurrences(
@@ -84,8 +84,9 @@ def build_occurrences(
         raise InvalidFieldsError({"skipped_dates": FieldCode.TOO_LONG})
     appointments = []
     for position, index in enumerate(kept_indexes):
+        appointment_id = derive_occurrence_id(series_id, body.id, position)
         appointment = build_appointment(
-            context, derive_occurrence_id(body.id, position), recurrence.get_occurrence(index), now
+            context, appointment_id, recurrence.get_occurrence(index), now
         )
         appointment.series_id, appointment.series_index = series_id, index
         appointments.append(appointment)

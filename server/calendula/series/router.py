@@ -112,7 +112,7 @@ async def extend_series(
 ) -> SeriesDetail:
     await lock_schedule(session, practitioner.id)
     series = await get_owned_record(session, Series, practitioner.id, series_id)
-    first_id = derive_occurrence_id(body.id, 0)
+    first_id = derive_occurrence_id(series.id, body.id, 0)
     if await find_replayed_record(session, Appointment, practitioner.id, first_id) is None:
         await save_extension(session, practitioner, series, body, now)
     return await fetch_series_detail(session, practitioner, series, now)

@@ -78,6 +78,15 @@ async def test_replayed_extension_has_one_effect(series, extend, read_queued_ema
     assert len(await read_queued_emails()) == 1
 
 
+async def test_id_of_an_extension_does_not_collide_with_a_new_series(series, extend, post_series):
+    request_id = str(uuid4())
+    await extend(series, id=request_id)
+
+    response = await post_series(id=request_id, starts_at="2027-10-26T07:00:00Z")
+
+    assert response.status_code == 201
+
+
 @pytest.mark.parametrize(("today", "expected"), [("2027-09-01", False), ("2027-09-02", True)])
 async def test_offer_starts_two_weeks_before_the_next_date_enters_the_horizon(
     series, list_offers, clock, today, expected

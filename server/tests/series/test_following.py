@@ -80,6 +80,16 @@ async def test_overlap_of_a_following_occurrence_changes_nothing(
     assert await list_occurrences(series) == [FIRST, SECOND, THIRD]
 
 
+async def test_move_from_a_missed_occurrence_checks_the_following_for_overlaps(
+    series, patch_occurrence, factory, practitioner, clock
+):
+    clock.set("2027-10-27T10:00Z")
+    await patch_occurrence(series, 0, status="no_show")
+    await factory.create_appointment(practitioner, starts_at=TUESDAYS[2])
+
+    assert read_error(await patch_occurrence(series, 0, **MOVE_TO_TUESDAY)) == (409, "overlap")
+
+
 async def test_cancellation_covers_this_and_following(series, patch_occurrence, list_occurrences):
     await patch_occurrence(series, 1, **CANCEL, cancel_reason="Moved away")
 
