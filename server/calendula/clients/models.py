@@ -5,6 +5,8 @@ from sqlalchemy.orm import Mapped, mapped_column
 
 from calendula.database import OwnedRecord
 from calendula.encryption import EncryptedText
+from calendula.localization.catalogs import translate
+from calendula.localization.language import Language
 
 
 class Client(OwnedRecord):
@@ -34,3 +36,6 @@ class Client(OwnedRecord):
     @property
     def full_name(self) -> str:
         return f"{self.first_name} {self.last_name}".strip()
+
+    def get_display_name(self, language: Language) -> str:
+        return translate(language, "deleted_client") if self.deleted_at else self.full_name

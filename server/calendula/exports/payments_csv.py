@@ -15,7 +15,6 @@ from calendula.clients.models import Client
 from calendula.exports.csv_writer import Cell, select_spreadsheet_locale, write_csv
 from calendula.exports.rows import AnyRow, fetch_rows
 from calendula.exports.texts import CATALOG, describe_payment_method, describe_payment_status
-from calendula.localization.catalogs import translate
 from calendula.localization.formats import convert_to_major_units
 from calendula.localization.language import Language
 from calendula.payments.models import Payment, PaymentStatus
@@ -41,12 +40,6 @@ def format_iso_date(instant: datetime | None, timezone: ZoneInfo) -> str | None:
     return get_local_date(instant, timezone).isoformat() if instant else None
 
 
-def describe_client(client: Client | None, language: Language) -> str | None:
-    if client is None:
-        return None
-    return translate(language, "deleted_client") if client.deleted_at else client.full_name
-
-
 def build_cells(row: AnyRow, language: Language, timezone: ZoneInfo) -> dict[str, Cell]:
     payment, client, starts_at, service_name = row
     received_cents = payment.amount_cents if payment.status is PaymentStatus.APPROVED else 0
@@ -55,7 +48,7 @@ def build_cells(row: AnyRow, language: Language, timezone: ZoneInfo) -> dict[str
     return {
         "payment_date": format_iso_date(payment.paid_at, timezone),
         "receipt_number": receipt_label if payment.receipt_number else None,
-        "client": describe_client(client, language),
+        "client": client.get_display_name(language) if client else None,
         "service": service_name,
         "appointment_date": format_iso_date(starts_at, timezone),
         "method": describe_payment_method(payment, language),

@@ -9,7 +9,6 @@ from sqlalchemy.orm import defer, load_only
 
 from calendula.appointments.models import Appointment
 from calendula.clients.models import Client
-from calendula.localization.catalogs import translate
 from calendula.localization.language import Language
 from calendula.pagination import decode_cursor, split_page
 from calendula.payments.amounts import DUE_CENTS, build_is_due_condition
@@ -26,13 +25,9 @@ from calendula.services.models import Service
 _CLIENT_NAME_ONLY = load_only(Client.first_name, Client.last_name, Client.deleted_at)
 
 
-def _get_client_name(client: Client, language: Language) -> str:
-    return translate(language, "deleted_client") if client.deleted_at else client.full_name
-
-
 def _build_response(payment: Payment, client: Client | None, language: Language) -> PaymentResponse:
     response = PaymentResponse.model_validate(payment)
-    response.client_name = _get_client_name(client, language) if client else None
+    response.client_name = client.get_display_name(language) if client else None
     return response
 
 
@@ -97,7 +92,7 @@ async def load_unpaid_page(
         UnpaidAppointment(
             appointment_id=appointment.id,
             client_id=client.id,
-            client_name=_get_client_name(client, practitioner.language),
+            client_name=client.get_display_name(practitioner.language),
             service_name=service_name,
             starts_at=appointment.starts_at,
             status=appointment.status,
