@@ -6,10 +6,7 @@ import re
 from collections.abc import Iterable, Sequence
 from decimal import Decimal
 
-from babel import Locale, languages, numbers
-
-from calendula.localization.formats import select_locale
-from calendula.localization.language import Language
+from babel import Locale, numbers
 
 Cell = str | int | Decimal | None
 
@@ -36,12 +33,6 @@ def format_cell(cell: Cell, decimal_symbol: str) -> str:
     if isinstance(cell, str):
         return escape_formula(cell)
     return str(cell).replace(".", decimal_symbol)
-
-
-def select_spreadsheet_locale(language: Language, country: str | None) -> Locale:
-    """Follow `language`, in the variant of `country` only where it is official there."""
-    is_official = language in languages.get_official_languages(country or "", de_facto=True)
-    return select_locale(language, country if is_official else None)
 
 
 def select_delimiter(locale: Locale) -> str:

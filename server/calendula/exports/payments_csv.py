@@ -12,10 +12,10 @@ from sqlalchemy.orm import defer, load_only
 from calendula.appointments.models import Appointment
 from calendula.availability.wall_clock import get_day_start, get_local_date
 from calendula.clients.models import Client
-from calendula.exports.csv_writer import Cell, select_spreadsheet_locale, write_csv
+from calendula.exports.csv_writer import Cell, write_csv
 from calendula.exports.rows import AnyRow, fetch_rows
 from calendula.exports.texts import CATALOG, describe_payment_method, describe_payment_status
-from calendula.localization.formats import convert_to_major_units
+from calendula.localization.formats import convert_to_major_units, select_locale
 from calendula.localization.language import Language
 from calendula.payments.models import Payment, PaymentStatus
 from calendula.practitioners.models import Practitioner
@@ -69,7 +69,7 @@ def write_payments(
     return write_csv(
         [CATALOG.translate(language, f"column.{column}") for column in columns],
         ([cells[column] for column in columns] for cells in cells_by_row),
-        select_spreadsheet_locale(language, practitioner.country),
+        select_locale(language, practitioner.country),
     )
 
 

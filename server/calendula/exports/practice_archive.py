@@ -10,9 +10,10 @@ from fastapi.concurrency import run_in_threadpool
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from calendula.database import Base
-from calendula.exports.csv_writer import Cell, select_spreadsheet_locale, write_csv
+from calendula.exports.csv_writer import Cell, write_csv
 from calendula.exports.rows import fetch_rows
 from calendula.exports.tables import EXPORTED_TABLES, get_headers
+from calendula.localization.formats import select_locale
 from calendula.practitioners.models import Practitioner
 
 Rows = Sequence[Sequence[object]]
@@ -30,7 +31,7 @@ def convert_to_cell(value: object) -> Cell:
 
 
 def write_archive(practitioner: Practitioner, rows_by_model: Mapping[type[Base], Rows]) -> bytes:
-    locale = select_spreadsheet_locale(practitioner.language, practitioner.country)
+    locale = select_locale(practitioner.language, practitioner.country)
     profile_headers = ("email", *get_headers(Practitioner))
     profile = [convert_to_cell(getattr(practitioner, name)) for name in profile_headers]
     output = io.BytesIO()

@@ -39,7 +39,7 @@ async def test_record_holds_details_appointments_and_payments(api, factory, appo
     expected_texts = [
         *["Camille Durand", "camille@example.com", "+33639980001", "3 April 1990"],
         *["1 February 2027 at 10:00", "Stretching advised", "Influenza", "Lou Durand"],
-        *["25,50", "Visa 4242"],
+        *["€25.50", "Visa 4242"],
     ]
     assert [text for text in expected_texts if text not in document] == []
 

@@ -6,7 +6,7 @@ from hypothesis import strategies as st
 
 from calendula.exports.csv_writer import (
     escape_formula,
-    select_spreadsheet_locale,
+    select_locale,
     unescape_formula,
     write_csv,
 )
@@ -23,7 +23,7 @@ from calendula.localization.language import Language
     ],
 )
 def test_delimiter_and_decimal_symbol_follow_the_locale(language, country, expected_text):
-    locale = select_spreadsheet_locale(Language(language), country)
+    locale = select_locale(Language(language), country)
 
     content = write_csv(["Name", "Amount"], [["Zoé", Decimal("1200.50")]], locale)
 
