@@ -1,9 +1,10 @@
 """The production worker, as a real process on the PostgreSQL broker."""
 
 import pytest
-from sqlalchemy import text
+from sqlalchemy import select, text
 
 from calendula.clock import read_system_clock
+from calendula.notifications.models import EmailStatus, OutboxEmail
 from calendula.notifications.tasks import purge_broker_messages
 from tests.support.processes import wait_until
 from tests.support.worker import WorkerProcess
@@ -68,8 +69,12 @@ async def test_email_arrives_after_the_worker_is_killed_during_its_send(
 async def test_worker_resumes_after_its_database_connections_are_cut(
     worker, factory, queue_confirmation, wait_for_emails, smtp_catcher
 ):
+    async def is_outbox_sent():
+        return set(await factory.fetch_all(select(OutboxEmail.status))) == {EmailStatus.SENT}
+
     await queue_confirmation()
-    await wait_for_emails(1)
+    # A cut between the send and its commit would repeat the first email.
+    await wait_until(is_outbox_sent)
 
     terminated = await factory.fetch_all(
         text(
