@@ -12,11 +12,13 @@ import { PageHeading } from '@/components/booking/PageHeading';
 import { PracticePage } from '@/components/booking/PracticePage';
 import { Notice } from '@/components/ui/Notice';
 import { RowGroup } from '@/components/ui/RowGroup';
+import { toLocalDate } from '@/utils/dates';
 
 /** The page behind the link in emails. Opening it changes nothing. */
 export function AppointmentScreen({ token, appointment }: AppointmentScreenProps): ReactElement {
   const { t } = useTranslation();
   const { moved } = useLocalSearchParams<{ moved?: string }>();
+  const date = toLocalDate(appointment.starts_at, appointment.timezone);
   const title = t('booking.appointment.title');
   return (
     <PracticePage title={title} practitioner={appointment}>
@@ -35,7 +37,7 @@ export function AppointmentScreen({ token, appointment }: AppointmentScreenProps
         <CalendarRow token={token} />
         {appointment.can_reschedule && (
           <LinkRow
-            href={{ pathname: '/booking/[token]/reschedule', params: { token } }}
+            href={{ pathname: '/booking/[token]/reschedule', params: { token, date } }}
             icon="clock"
             title={t('booking.appointment.reschedule')}
           />
