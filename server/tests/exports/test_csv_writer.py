@@ -6,10 +6,10 @@ from hypothesis import strategies as st
 
 from calendula.exports.csv_writer import (
     escape_formula,
-    select_locale,
     unescape_formula,
     write_csv,
 )
+from calendula.localization.formats import select_locale
 from calendula.localization.language import Language
 
 
