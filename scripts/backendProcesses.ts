@@ -47,7 +47,7 @@ export function getBackendCommands(options: BackendOptions): ConcurrentlyCommand
     },
     {
       name: 'worker',
-      command: '.venv/bin/celery --app dev.worker worker --beat',
+      command: '.venv/bin/celery --quiet --app dev.worker worker --beat',
       ...serverOptions,
     },
     {
