@@ -3,7 +3,7 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import DateTime, bindparam, func, select, true, tuple_
+from sqlalchemy import DateTime, Integer, bindparam, func, select, true, tuple_
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from calendula.appointments.models import Appointment, AppointmentStatus
@@ -59,7 +59,7 @@ CLIENT_QUERY = SUMMARY_QUERY.where(Client.id == bindparam("client_id"))
 FIRST_PAGE_QUERY = (
     SUMMARY_QUERY.where(Client.deleted_at.is_(None))
     .order_by(Client.created_at, Client.id)
-    .limit(bindparam("row_count"))
+    .limit(bindparam("row_count", type_=Integer))
 )
 
 

@@ -29,6 +29,7 @@ ValueT = TypeVar("ValueT")
 PROBLEM_VALUE_LENGTH = 80
 # What people and products write for "no value", such as Outlook's 0/0/00.
 EMPTY_MARKER = re.compile(r"[\W0]+|#?n/?a|n\.?c\.?|null|none|nan", re.IGNORECASE)
+PUNCTUATION_ONLY = re.compile(r"[\W_]+")
 LINE_BREAK = re.compile(r"\r\n?")
 
 NAME_ADAPTER = TypeAdapter[tuple[str, str]](tuple[FirstName, LastName])
@@ -104,6 +105,8 @@ class RecordParser:
         name = " ".join(self.record.get_values(import_field))
         if self.context.is_own_export:
             return name
+        if PUNCTUATION_ONLY.fullmatch(name):
+            return ""
         return unicodedata.normalize("NFC", " ".join(name.split()))
 
     def find_name(self) -> tuple[str, str]:

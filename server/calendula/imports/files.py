@@ -18,7 +18,9 @@ IMAGE_SIGNATURE = re.compile(
     rb"\xff\xd8\xff|\x89PNG|GIF8[79]a|RIFF.{4}WEBP|.{4}ftyp(?:hei|mif|avif)", re.DOTALL
 )
 # PDF, RTF, JSON, HTML, XML and iCalendar, or binary data.
-OTHER_FORMAT = re.compile(r"\s*(?:%PDF|\{|\[\s*\{|<[?!a-z]|BEGIN:VCALENDAR)|[^\x00]{0,200}\x00")
+OTHER_FORMAT = re.compile(
+    r"\s*(?:%PDF|\{|\[\s*\{|<[?!a-z]|BEGIN:VCALENDAR)|(?:[^\x00]{0,200}\x00){3}"
+)
 VCARD_SIGNATURE = re.compile(r"\s*BEGIN:VCARD", re.IGNORECASE)
 
 

@@ -22,6 +22,8 @@ from calendula.imports.records import (
 
 # Not anchored to the start of a line: concatenated files can lack the final line break.
 CARD_START = re.compile(r"BEGIN:VCARD *[\r\n]", re.IGNORECASE)
+# Quoted-printable allows padding after the "=" that continues a line, but vobject does not.
+PADDED_SOFT_BREAK = re.compile(r"=[ \t]+\n")
 USED_PROPERTY = re.compile(r"(?:[\w-]+\.)?(?:N|FN|EMAIL|TEL|BDAY|NOTE)[;:]", re.IGNORECASE)
 GROUP_KIND = re.compile(r"^(?:X-ADDRESSBOOKSERVER-)?KIND:group", re.IGNORECASE | re.MULTILINE)
 FIELDS_BY_PROPERTY = {
@@ -55,6 +57,7 @@ def add_structured_name(record: SourceRecord, value: str) -> None:
 def read_card(card_text: str, card_number: int) -> SourceRecord:
     record = SourceRecord(card_number)
     lines = []
+    card_text = PADDED_SOFT_BREAK.sub("=\n", card_text)
     for text, _ in getLogicalLines(io.StringIO(card_text), allowQP=True):
         if USED_PROPERTY.match(text):
             try:

@@ -42,7 +42,10 @@ def test_last_name_alone_becomes_the_only_name(read_rows):
     assert (row.status, row.first_name, row.last_name) == ("new", "Barros", "")
 
 
-@pytest.mark.parametrize(("name", "problem"), [("", "missing_name"), ("x" * 101, "invalid_name")])
+@pytest.mark.parametrize(
+    ("name", "problem"),
+    [("", "missing_name"), ("-----", "missing_name"), ("x" * 101, "invalid_name")],
+)
 def test_row_without_a_usable_name_is_skipped(read_rows, name, problem):
     [row] = read_rows(f"Name,Email\n{name},rita@example.com\n")
 

@@ -52,6 +52,12 @@ def test_notes_are_unfolded_and_unescaped(plan_file):
     assert plan_file(card).new_clients[0].notes == "Back, neck, hip\nsince last year"
 
 
+def test_spaces_after_a_soft_line_break_are_ignored(read_rows):
+    [row] = read_rows(build_card("FN;QUOTED-PRINTABLE:=4A=C3=B6=  ", "=72=67", version="2.1"))
+
+    assert row.first_name == "Jörg"
+
+
 def test_fax_is_not_a_phone(read_rows):
     [row] = read_rows(build_card("FN:Inês", "TEL;WORK;FAX:+33199000001", version="2.1"))
 
