@@ -6,11 +6,11 @@ import { View } from 'react-native';
 import { ConsentCheckbox } from '@/components/booking/ConsentCheckbox';
 import { CutoffNote } from '@/components/booking/CutoffNote';
 import { IconLine } from '@/components/booking/IconLine';
+import { RecipientPicker } from '@/components/booking/RecipientPicker';
 import { FormEmailField } from '@/components/form/FormEmailField';
 import { FormPhoneField } from '@/components/form/FormPhoneField';
 import { FormTextField } from '@/components/form/FormTextField';
 import { SubmitButton } from '@/components/form/SubmitButton';
-import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { useIsWideLayout } from '@/hooks/booking/useIsWideLayout';
 import {
   useSubmitBooking,
@@ -65,15 +65,7 @@ export function ContactForm(options: BookingOptions): ReactElement {
   const cellClassName = isWide ? 'flex-1' : '';
   return (
     <View role="form" aria-label={t('booking.details.title')} className="gap-4">
-      <SegmentedControl
-        label={t('booking.details.recipient')}
-        options={[
-          { value: 'self', label: t('booking.details.forMe') },
-          { value: 'other', label: t('booking.details.forOther') },
-        ]}
-        value={isForOther ? 'other' : 'self'}
-        onChange={(recipient) => forOtherPerson.onChange(recipient === 'other')}
-      />
+      <RecipientPicker isForOther={isForOther} onChange={forOtherPerson.onChange} />
       <View className={rowClassName}>
         <View className={cellClassName}>
           <FormTextField

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { IconLine } from '@/components/booking/IconLine';
+import { IntroText } from '@/components/booking/IntroText';
 import { Text } from '@/components/ui/Text';
 import type { PublicPractitioner } from '@/types/booking';
 import { getInitials } from '@/utils/text';
@@ -38,7 +39,9 @@ export function PracticeHeader({
           <Text color={secondaryColor}>{t(`common.profession.${profession}`)}</Text>
         </View>
       </View>
-      {isExpanded && intro ? <Text variant={isWide ? 'body' : 'secondary'}>{intro}</Text> : null}
+      {isExpanded && intro ? (
+        <IntroText intro={intro} variant={isWide ? 'body' : 'secondary'} />
+      ) : null}
       {isExpanded && address ? (
         <IconLine icon="map-pin" text={address} color={secondaryColor} />
       ) : null}

@@ -44,6 +44,7 @@ export function SlotGrid({
                   isSelected={slot === selectedSlot}
                   tabIndex={slot === tabStopSlot ? 0 : -1}
                   onPress={() => onSelect(slot)}
+                  className="!px-1"
                 />
               </View>
             ))}

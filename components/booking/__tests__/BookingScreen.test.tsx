@@ -72,6 +72,15 @@ test('a visitor whose clock agrees with the practice sees one time', async () =>
   expect(screen.queryByText(/Your time/)).toBeNull();
 });
 
+test('a long introduction expands on request', async () => {
+  await renderSite({ profile: { intro: 'Gentle care. '.repeat(40) } });
+  expect(screen.getByText(/Gentle care/)).toHaveProp('numberOfLines', 4);
+
+  await pressControl('button', 'Read more');
+
+  expect(screen.getByText(/Gentle care/)).not.toHaveProp('numberOfLines');
+});
+
 test('embedded data is shown without a request', async () => {
   const first_days = { days: [buildFreeDay('2027-01-12', ['16:00'])] };
   const { server } = await renderSite({
