@@ -64,10 +64,12 @@ async def save_extension(
     indexes = resolve_indexes(recurrence, get_extension_index(series, timezone, now), body)
     series.next_index = indexes.stop
     series.extension_declined = False
+    appointments = build_occurrences(context, series.id, recurrence, indexes, body, now)
+    appointments[0].id = body.id
     await save_appointments(
         session,
         context,
-        build_occurrences(context, series.id, recurrence, indexes, body, now),
+        appointments,
         now,
         allow_overlap=body.allow_overlap,
         notify_client=body.notify_client,

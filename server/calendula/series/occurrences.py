@@ -1,7 +1,7 @@
 """Turns a recurrence and a length into previews or appointments."""
 
 from datetime import datetime
-from uuid import UUID, uuid5
+from uuid import UUID, uuid4
 
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -64,11 +64,6 @@ async def preview_occurrences(
     ]
 
 
-def derive_occurrence_id(series_id: UUID, request_id: UUID, position: int) -> UUID:
-    """Return the id of a request's nth appointment, by which a replayed extension is recognized."""
-    return uuid5(series_id, f"{request_id} {position}")
-
-
 def build_occurrences(
     context: AppointmentContext,
     series_id: UUID,
@@ -83,11 +78,8 @@ def build_occurrences(
     if not kept_indexes:
         raise InvalidFieldsError({"skipped_dates": FieldCode.TOO_LONG})
     appointments = []
-    for position, index in enumerate(kept_indexes):
-        appointment_id = derive_occurrence_id(series_id, body.id, position)
-        appointment = build_appointment(
-            context, appointment_id, recurrence.get_occurrence(index), now
-        )
+    for index in kept_indexes:
+        appointment = build_appointment(context, uuid4(), recurrence.get_occurrence(index), now)
         appointment.series_id, appointment.series_index = series_id, index
         appointments.append(appointment)
     return appointments

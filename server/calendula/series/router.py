@@ -14,7 +14,7 @@ from calendula.locks import lock_schedule
 from calendula.records import find_replayed_record, get_owned_record
 from calendula.series.creation import save_extension, save_series
 from calendula.series.models import Series
-from calendula.series.occurrences import derive_occurrence_id, preview_occurrences, resolve_indexes
+from calendula.series.occurrences import preview_occurrences, resolve_indexes
 from calendula.series.queries import fetch_active_series, fetch_series_detail, get_extension_index
 from calendula.series.recurrence import Recurrence
 from calendula.series.schemas import (
@@ -112,7 +112,6 @@ async def extend_series(
 ) -> SeriesDetail:
     await lock_schedule(session, practitioner.id)
     series = await get_owned_record(session, Series, practitioner.id, series_id)
-    first_id = derive_occurrence_id(series.id, body.id, 0)
-    if await find_replayed_record(session, Appointment, practitioner.id, first_id) is None:
+    if await find_replayed_record(session, Appointment, practitioner.id, body.id) is None:
         await save_extension(session, practitioner, series, body, now)
     return await fetch_series_detail(session, practitioner, series, now)

@@ -37,6 +37,8 @@ class SeriesCreate(AppointmentCreate, SeriesLength):
 
 
 class SeriesExtensionCreate(CreateSchema, SeriesLength):
+    """`id` becomes the id of the first new appointment, by which a replay is recognized."""
+
     skipped_dates: SkippedDates = Field(default_factory=set)
     allow_overlap: bool = False
     notify_client: bool = True
