@@ -14,4 +14,4 @@ export const MAX_GRID_FONT_SCALE = 2;
 export const MAX_COLUMN_FONT_SCALE = 1.3;
 
 /** A week's column is about 48 points wide, too narrow for the caption size. */
-export const WEEK_TEXT_STYLE = { fontSize: 10, lineHeight: 13 } as const;
+export const WEEK_TEXT_STYLE = { fontSize: 10, lineHeight: 12 } as const;

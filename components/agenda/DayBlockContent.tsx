@@ -12,6 +12,7 @@ import { joinDetails } from '@/utils/text';
 
 const TWO_LINE_HEIGHT = 36;
 const PADDED_HEIGHT = 52;
+const INLINE_TIME_MIN_WIDTH = 120;
 const BADGE_MIN_WIDTH = 220;
 
 export function DayBlockContent({ appointment, details, size }: BlockFaceProps): ReactElement {
@@ -41,7 +42,11 @@ export function DayBlockContent({ appointment, details, size }: BlockFaceProps):
           color={details.color}
           size={13}
         />
-        {!hasTwoLines && <GridText color="muted">{formatter.formatTime(starts_at)}</GridText>}
+        {!hasTwoLines && size.width >= INLINE_TIME_MIN_WIDTH && (
+          <GridText color="muted" className="shrink-0">
+            {formatter.formatTime(starts_at)}
+          </GridText>
+        )}
         <View className="ml-auto">
           {isWide && hasTwoLines ? (
             <PaymentBadge state={payment_state} />

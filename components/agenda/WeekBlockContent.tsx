@@ -12,6 +12,7 @@ import { removeDayPeriod } from '@/utils/agendaLabels';
 const TWO_LINE_HEIGHT = 24;
 const THREE_LINE_HEIGHT = 38;
 const TIME_MIN_WIDTH = 33;
+const TIME_AND_SYMBOL_MIN_WIDTH = 42;
 /** Wider than any column, so that the block cuts the text and no letter is lost to an ellipsis. */
 const UNTRUNCATED_STYLE = { width: 200, maxWidth: 200 };
 
@@ -21,6 +22,8 @@ export function WeekBlockContent({ appointment, details, size }: BlockFaceProps)
   const hasTwoLines = size.height >= TWO_LINE_HEIGHT;
   const hasThreeLines = size.height >= THREE_LINE_HEIGHT;
   const hasRoomForTime = size.width >= TIME_MIN_WIDTH;
+  // The outline of a completed block says enough at this size.
+  const marks = details.marks.filter((mark) => mark !== 'completed').slice(0, 2);
   const symbol = <PaymentSymbol state={appointment.payment_state} />;
   const name = (
     <GridText
@@ -45,14 +48,14 @@ export function WeekBlockContent({ appointment, details, size }: BlockFaceProps)
   return (
     <View className={`flex-1 px-[3px] ${hasThreeLines ? 'pt-1' : 'pt-[3px]'}`}>
       {name}
-      {hasThreeLines && hasRoomForTime && (
+      {hasRoomForTime && (hasThreeLines || size.width >= TIME_AND_SYMBOL_MIN_WIDTH) && (
         <GridText color="muted" style={[WEEK_TEXT_STYLE, UNTRUNCATED_STYLE]}>
           {removeDayPeriod(formatter.formatTime(appointment.starts_at))}
         </GridText>
       )}
       <View className="absolute inset-x-[3px] bottom-0.5 flex-row items-center justify-end gap-0.5">
-        {hasRoomForTime && (
-          <BlockMarks marks={details.marks.slice(0, 2)} color={details.color} size={9} />
+        {hasRoomForTime && hasThreeLines && (
+          <BlockMarks marks={marks} color={details.color} size={9} />
         )}
         {symbol}
       </View>
