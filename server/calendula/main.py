@@ -1,7 +1,9 @@
+import logging
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 
 from fastapi import FastAPI
+from uvicorn.config import STARTUP_FAILURE
 
 from calendula.api import create_api
 from calendula.clock import Clock, read_system_clock
@@ -14,6 +16,8 @@ from calendula.middleware.body_limit import BodyLimitMiddleware
 from calendula.middleware.security_headers import SecurityHeadersMiddleware
 from calendula.notifications.push import PushSender
 from calendula.site.router import add_site_routes
+
+logger = logging.getLogger(__name__)
 
 
 def create_app(
@@ -46,4 +50,10 @@ def create_app(
 def create_production_app() -> FastAPI:
     """The production entry: `uvicorn --factory calendula.main:create_production_app`."""
     configure_logging()
-    return create_app(load_production_settings())
+    try:
+        settings = load_production_settings()
+    except SystemExit as refusal:
+        logger.critical("%s", refusal)
+        # After any other exit status, `uvicorn --workers` restarts the process forever.
+        raise SystemExit(STARTUP_FAILURE) from None
+    return create_app(settings)

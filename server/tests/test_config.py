@@ -1,6 +1,11 @@
+import subprocess
+import sys
+
 import pytest
 
 from calendula.config import Settings, load_production_settings
+from dev.databases import SERVER_DIRECTORY
+from tests.support.processes import TIMEOUT_SECONDS, find_free_port
 from tests.support.settings import ENVIRONMENT
 
 
@@ -48,3 +53,19 @@ def test_production_names_an_invalid_setting_without_its_value(monkeypatch, name
         load_production_settings()
 
     assert value not in str(refusal.value)
+
+
+def test_a_server_with_several_workers_exits_without_its_secret(monkeypatch):
+    monkeypatch.delenv("JWT_SECRET")
+    command = [sys.executable, "-m", "uvicorn", "--workers", "2", "--port", str(find_free_port())]
+
+    result = subprocess.run(
+        [*command, "--factory", "calendula.main:create_production_app"],
+        cwd=SERVER_DIRECTORY,
+        capture_output=True,
+        text=True,
+        timeout=TIMEOUT_SECONDS,
+    )
+
+    assert "failed to start, stopping the parent process" in result.stderr
+    assert "JWT_SECRET: Field required" in result.stderr
