@@ -2,33 +2,32 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Avatar } from '@/components/ui/Avatar';
-import { Badge } from '@/components/ui/Badge';
+import { IconTile } from '@/components/ui/IconTile';
 import { Row } from '@/components/ui/Row';
 import { usePracticeFormatter } from '@/hooks/usePracticeFormatter';
 import type { Appointment } from '@/types/models';
-import { capitalize, joinDetails } from '@/utils/text';
+import { joinDetails } from '@/utils/text';
 
-const CHANGE_TONES = { booked: 'success', rescheduled: 'warning', cancelled: 'danger' } as const;
+const CHANGE_ICONS = {
+  booked: 'calendar',
+  rescheduled: 'corner-up-right',
+  cancelled: 'x',
+} as const;
 
-export function ActivityRow({ appointment }: { appointment: Appointment }): ReactElement {
+export function ActivityRow({ appointment }: { appointment: Appointment }): ReactElement | null {
   const { t } = useTranslation();
-  const formatter = usePracticeFormatter();
-  const change = appointment.unseen_change;
+  const { formatInstantDate, formatTime } = usePracticeFormatter();
+  const { id, client_name, starts_at, unseen_change: change } = appointment;
+  if (!change) return null;
   return (
     <Row
-      leading={<Avatar name={appointment.client_name} />}
-      title={appointment.client_name}
+      leading={<IconTile icon={CHANGE_ICONS[change]} isDestructive={change === 'cancelled'} />}
+      title={client_name}
       subtitle={joinDetails(
-        capitalize(formatter.formatInstantDate(appointment.starts_at, 'medium')),
-        formatter.formatTime(appointment.starts_at),
+        t(`agenda.activity.change.${change}`),
+        `${formatInstantDate(starts_at, 'medium')}, ${formatTime(starts_at)}`,
       )}
-      trailing={
-        change && (
-          <Badge tone={CHANGE_TONES[change]} label={t(`agenda.activity.change.${change}`)} />
-        )
-      }
-      onPress={() => router.push(`/appointment/${appointment.id}`)}
+      onPress={() => router.push(`/appointment/${id}`)}
     />
   );
 }

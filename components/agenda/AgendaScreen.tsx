@@ -1,6 +1,6 @@
 import { useCallback, useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { ActivityButton } from '@/components/agenda/ActivityButton';
 import { AgendaHeader } from '@/components/agenda/AgendaHeader';
@@ -14,8 +14,12 @@ import { resetAgenda, showAgendaDate } from '@/stores/agenda';
 import { AGENDA_VIEWS, type AgendaView } from '@/utils/agendaPeriods';
 import type { LocalDate } from '@/utils/dates';
 
+/** With less room than this, at the default text size, the activity button wraps to its own line. */
+const VIEW_SWITCH_WIDTH = 200;
+
 export function AgendaScreen(): ReactElement {
   const { t } = useTranslation();
+  const { fontScale } = useWindowDimensions();
   const [view, setView] = useState<AgendaView>('day');
   const period = useAgendaPeriod(view);
   useDateParameter();
@@ -30,8 +34,8 @@ export function AgendaScreen(): ReactElement {
   return (
     <Screen isScrollable={false} header={<AgendaHeader view={view} period={period} />}>
       <View className="gap-2.5 px-5 pb-2.5">
-        <View className="flex-row items-center gap-2">
-          <View className="flex-1">
+        <View className="flex-row flex-wrap items-center gap-2">
+          <View className="shrink grow" style={{ flexBasis: VIEW_SWITCH_WIDTH * fontScale }}>
             <SegmentedControl
               label={t('agenda.viewLabel')}
               options={AGENDA_VIEWS.map((value) => ({ value, label: t(`agenda.view.${value}`) }))}

@@ -53,7 +53,6 @@ export function ClosedHours({ date }: { date: LocalDate }): ReactElement | null 
               key={minute}
               variant={view === 'day' ? 'secondary' : 'caption'}
               color="muted"
-              numberOfLines={2}
               className={`absolute inset-x-0 pt-1 ${view === 'day' ? 'px-4' : 'text-center'}`}
               style={[
                 { top: (minute - range.start) * minuteHeight },

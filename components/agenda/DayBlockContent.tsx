@@ -14,6 +14,7 @@ const TWO_LINE_HEIGHT = 36;
 const PADDED_HEIGHT = 52;
 const INLINE_TIME_MIN_WIDTH = 120;
 const BADGE_MIN_WIDTH = 220;
+const LARGE_TEXT_MIN_WIDTH = 280;
 
 export function DayBlockContent({ appointment, details, size }: BlockFaceProps): ReactElement {
   const { t } = useTranslation();
@@ -22,6 +23,7 @@ export function DayBlockContent({ appointment, details, size }: BlockFaceProps):
   const hasTwoLines = size.height >= TWO_LINE_HEIGHT;
   const isPadded = size.height >= PADDED_HEIGHT;
   const isWide = size.width >= BADGE_MIN_WIDTH;
+  const isSpacious = isPadded && size.width >= LARGE_TEXT_MIN_WIDTH;
   const isNoShow = status === 'no_show';
 
   return (
@@ -30,7 +32,7 @@ export function DayBlockContent({ appointment, details, size }: BlockFaceProps):
     >
       <View className="flex-row items-center gap-1.5">
         <GridText
-          variant={isPadded && isWide ? 'body' : 'secondary'}
+          variant={isSpacious ? 'body' : 'secondary'}
           weight="semibold"
           color={isNoShow ? 'muted' : 'foreground'}
           className={`shrink ${isNoShow ? 'line-through' : ''}`}
@@ -56,7 +58,7 @@ export function DayBlockContent({ appointment, details, size }: BlockFaceProps):
         </View>
       </View>
       {hasTwoLines && (
-        <GridText variant={isPadded && isWide ? 'secondary' : 'caption'} color="muted">
+        <GridText variant={isSpacious ? 'secondary' : 'caption'} color="muted">
           {joinDetails(
             formatter.formatTimeRange(starts_at, ends_at),
             isNoShow ? t('agenda.mark.no_show') : details.serviceName,

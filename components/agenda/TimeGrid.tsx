@@ -33,12 +33,13 @@ export function TimeGrid({
 }: TimeGridProps): ReactElement {
   const { view, gutterWidth, columnWidth, columnCount } = useGridContext();
   const { viewport, scrollProps } = useGridScroll(useDefaultTopMinute(periodIndex));
+  const { scrollRef, offset } = viewport;
   const drag = useGridDrag(viewport);
 
   return (
     <Animated.ScrollView
       {...scrollProps}
-      ref={viewport.scrollRef}
+      ref={scrollRef}
       testID="time-grid"
       showsVerticalScrollIndicator={false}
       refreshControl={<PullToRefresh onRefresh={onRefresh} />}
@@ -60,7 +61,7 @@ export function TimeGrid({
         </View>
         <MoveLayer
           target={drag.target}
-          scrollOffset={viewport.offset}
+          scrollOffset={offset}
           firstDate={getPeriodStart(view, periodIndex)}
         />
       </View>
