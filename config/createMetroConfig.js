@@ -7,8 +7,10 @@ const REPOSITORY_ROOT = path.dirname(__dirname);
 const PYTHON_ENVIRONMENT_PATTERN = /[\\/]\.venv[\\/]/;
 
 /** The Metro config of one entry point: the repository root, `dev/` or `site/`. */
-module.exports = function createMetroConfig(projectRoot) {
+module.exports = function createMetroConfig(projectRoot, transformerOverrides = {}) {
   const config = getDefaultConfig(projectRoot);
+  // Applied first, because NativeWind wraps `getTransformOptions` to compile the styles.
+  Object.assign(config.transformer, transformerOverrides);
   config.watchFolders = [REPOSITORY_ROOT];
   // Web bundles inline the app config, which Metro's cache key does not cover.
   config.cacheVersion = `${projectRoot}:${process.env.API_PORT ?? ''}`;

@@ -169,6 +169,19 @@ test('a booking is made by keyboard alone', async ({ page, practice }) => {
   ]);
 });
 
+test('slots form three columns on a phone 320 pixels wide', async ({ page, practice }) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await page.goto(`${practice.bookingUrl}?date=${DATE}`);
+
+  const [first, third, fourth] = await Promise.all(
+    ['09:00', '11:00', '12:00'].map((time) => getSlot(page, time).boundingBox()),
+  );
+
+  expect(third.y).toBe(first.y);
+  expect(third.x + third.width).toBeLessThan(320);
+  expect(fourth.x).toBe(first.x);
+});
+
 test.describe('for a French speaker in Montreal', () => {
   test.use({ locale: 'fr-FR', timezoneId: 'America/Toronto' });
 

@@ -1,8 +1,6 @@
-const config = require('../config/createMetroConfig')(__dirname);
-
-// A module runs when it is first used, so the first render does not wait for the other pages.
-config.transformer.getTransformOptions = async () => ({
-  transform: { experimentalImportSupport: true, inlineRequires: true },
+module.exports = require('../config/createMetroConfig')(__dirname, {
+  // A module runs when it is first used, so the first render does not wait for the other pages.
+  getTransformOptions: async () => ({
+    transform: { experimentalImportSupport: true, inlineRequires: true },
+  }),
 });
-
-module.exports = config;

@@ -47,14 +47,16 @@ export function BookingScreen({ slug, profile, service }: BookingStepProps): Rea
         />
       }
       footer={
-        <SelectionBar
-          slot={selection.slot}
-          timezone={profile.timezone}
-          detail={describePrice(service.price_cents, profile.currency)}
-          errorMessage={errorMessage}
-          confirmLabel={t('common.continue')}
-          onConfirm={openDetails}
-        />
+        selection.isEmpty ? null : (
+          <SelectionBar
+            slot={selection.slot}
+            timezone={profile.timezone}
+            detail={describePrice(service.price_cents, profile.currency)}
+            errorMessage={errorMessage}
+            confirmLabel={t('common.continue')}
+            onConfirm={openDetails}
+          />
+        )
       }
     >
       <SlotPicker practitioner={profile} selection={selection} />

@@ -50,15 +50,17 @@ export function RescheduleScreen({ token, appointment }: AppointmentScreenProps)
         </View>
       }
       footer={
-        <SelectionBar
-          slot={selection.slot}
-          timezone={appointment.timezone}
-          detail={appointment.service_name}
-          errorMessage={errorMessage}
-          confirmLabel={t('booking.reschedule.confirm')}
-          isConfirming={isRunning}
-          onConfirm={confirmSlot}
-        />
+        selection.isEmpty ? null : (
+          <SelectionBar
+            slot={selection.slot}
+            timezone={appointment.timezone}
+            detail={appointment.service_name}
+            errorMessage={errorMessage}
+            confirmLabel={t('booking.reschedule.confirm')}
+            isConfirming={isRunning}
+            onConfirm={confirmSlot}
+          />
+        )
       }
     >
       <SlotPicker practitioner={appointment} selection={selection} />

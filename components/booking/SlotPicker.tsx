@@ -32,11 +32,10 @@ export function SlotPicker({ practitioner, selection }: SlotPickerProps): ReactE
   const { t } = useTranslation();
   const isWide = useIsWideLayout();
   const formatter = useFormatter(practitioner.timezone);
-  const { freeDays, day, slot, selectDate, selectSlot } = selection;
+  const { freeDays, isEmpty, day, slot, selectDate, selectSlot } = selection;
 
   if (freeDays.error) return <LoadError error={freeDays.error} onRetry={freeDays.refetch} />;
-  if (!day && freeDays.isPending) return <SlotPickerSkeleton />;
-  if (!day) {
+  if (isEmpty) {
     return (
       <StatusMessage
         icon="calendar"
@@ -47,6 +46,7 @@ export function SlotPicker({ practitioner, selection }: SlotPickerProps): ReactE
       </StatusMessage>
     );
   }
+  if (!day) return <SlotPickerSkeleton />;
 
   const city = getTimezoneCity(practitioner.timezone);
   const dayProps = { days: freeDays.days, selectedDate: day.date, formatter, onSelect: selectDate };

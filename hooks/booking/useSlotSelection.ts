@@ -16,6 +16,8 @@ interface FreeDays {
 
 export interface SlotSelection {
   freeDays: FreeDays;
+  /** The whole horizon has loaded and has no free slot. */
+  isEmpty: boolean;
   /** The chosen day, otherwise the next free one. */
   day: FreeDay | undefined;
   /** The chosen slot, while it is free. */
@@ -44,6 +46,7 @@ export function useSlotSelection(queries: FreeDaysQuery[]): SlotSelection {
     (freeDays.isPending ? undefined : freeDays.days.at(-1));
   return {
     freeDays,
+    isEmpty: !freeDays.isPending && !day,
     day,
     slot: day?.slots.find((slot) => slot === time),
     selectDate: (nextDate) => router.setParams({ date: nextDate, time: undefined }),
