@@ -6,6 +6,7 @@ import {
   type DefaultValues,
   type FieldValues,
   type Path,
+  type Resolver,
   type UseFormReturn,
 } from 'react-hook-form';
 
@@ -42,10 +43,12 @@ export function useValidatedForm<Input extends FieldValues, Output = Input>({
   errorFields = {},
 }: FormOptions<Input, Output>): ValidatedForm<Input, Output> {
   const [submitError, setSubmitError] = useState<string | null>(null);
-  const form = useForm<Input, unknown, Output>({
-    defaultValues,
-    resolver: joiResolver(schema, { allowUnknown: true, messages: getValidationMessages() }),
-  });
+  // The resolver's type cannot express that `schema` converts values.
+  const resolver = joiResolver(schema, {
+    allowUnknown: true,
+    messages: getValidationMessages(),
+  }) as Resolver<Input, unknown, Input & Output>;
+  const form = useForm<Input, unknown, Output>({ defaultValues, resolver });
 
   function getFieldMessages(error: unknown): [Path<Input>, string][] {
     if (!(error instanceof ApiError)) return [];
