@@ -14,6 +14,13 @@ export function parsePhoneNumber(text: string, country: string | null): string |
   return phoneNumber?.isPossible() ? phoneNumber.number : null;
 }
 
+/** The start of the E.164 form, for a number that may be incomplete. */
+export function parsePhonePrefix(text: string, country: string | null): string | null {
+  const formatter = new AsYouType(toCountryCode(country));
+  formatter.input(text.replace(/[^\d+]/g, ''));
+  return formatter.getNumberValue() ?? null;
+}
+
 /** National form for a number of `country`, international form for any other. */
 export function formatPhoneNumber(e164: string, country: string | null): string {
   const phoneNumber = parsePhoneNumberFromString(e164);
