@@ -1,0 +1,56 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { NextPageButton } from '@/components/payments/NextPageButton';
+import { PaymentRow } from '@/components/payments/PaymentRow';
+import { Card } from '@/components/ui/Card';
+import { Notice } from '@/components/ui/Notice';
+import { RowGroup } from '@/components/ui/RowGroup';
+import { RowsSkeleton } from '@/components/ui/Skeleton';
+import { Text } from '@/components/ui/Text';
+import { useIsOffline } from '@/hooks/data/useSyncState';
+import type { PagedResult } from '@/hooks/payments/usePagedQuery';
+import { usePaymentLabels } from '@/hooks/payments/usePaymentLabels';
+import { describeError } from '@/translation/describeError';
+import type { Payment } from '@/types/models';
+
+/** The payments of one appointment or client, as a part of a longer page. */
+export function PaymentHistory({ query }: { query: PagedResult<Payment> }): ReactElement {
+  const { t } = useTranslation();
+  const { describeMethod, describeDateTime } = usePaymentLabels();
+  const isOffline = useIsOffline();
+
+  if (!query.data) {
+    if (isOffline) return <Notice icon="wifi-off" message={t('payments.section.offline')} />;
+    if (!query.error) return <RowsSkeleton rowCount={1} />;
+    return (
+      <Notice
+        tone="error"
+        message={describeError(query.error)}
+        action={{ label: t('common.retry'), onPress: () => query.refetch() }}
+      />
+    );
+  }
+  if (query.data.length === 0) {
+    return (
+      <Card className="p-4">
+        <Text color="muted">{t('payments.section.empty')}</Text>
+      </Card>
+    );
+  }
+  return (
+    <>
+      <RowGroup>
+        {query.data.map((payment) => (
+          <PaymentRow
+            key={payment.id}
+            payment={payment}
+            title={describeMethod(payment)}
+            subtitle={describeDateTime(payment)}
+          />
+        ))}
+      </RowGroup>
+      <NextPageButton query={query} />
+    </>
+  );
+}
