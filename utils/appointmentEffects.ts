@@ -1,7 +1,7 @@
 import type { Appointment, Client } from '@/types/models';
 import type { WriteOptions } from '@/types/resources';
 import type { Effect, PracticeSnapshot } from '@/types/writes';
-import { compareByStart } from '@/utils/appointmentFilter';
+import { compareByStart, type TimeRange } from '@/utils/appointmentFilter';
 import {
   addDays,
   addMinutes,
@@ -33,6 +33,37 @@ export function completeAppointmentPatch(
   return clearsBookedName ? { ...patch, booked_name: null, booked_phone: null } : patch;
 }
 
+/** The booked occurrences in `appointments` that follow `appointment` in its series. */
+export function listFollowingOccurrences(
+  appointment: Appointment,
+  appointments: Appointment[],
+): Appointment[] {
+  if (!appointment.series_id) return [];
+  return appointments.filter(
+    (other) =>
+      other.id !== appointment.id &&
+      other.series_id === appointment.series_id &&
+      other.status === 'booked' &&
+      compareByStart(other, appointment) > 0,
+  );
+}
+
+/** The new time of a later `occurrence` when `appointment` moves to `range` with its followers. */
+export function getMovedOccurrenceRange(
+  occurrence: Appointment,
+  appointment: Appointment,
+  range: TimeRange,
+  timezone: string,
+): TimeRange {
+  const dayOffset = getElapsedDays(
+    toLocalDate(appointment.starts_at, timezone),
+    toLocalDate(range.from, timezone),
+  );
+  const date = addDays(toLocalDate(occurrence.starts_at, timezone), dayOffset);
+  const from = toInstant(date, toLocalTime(range.from, timezone), timezone);
+  return { from, to: addMinutes(from, getElapsedMinutes(range.from, range.to)) };
+}
+
 /** What a move or a cancellation with `scope: 'following'` does to the later occurrences. */
 export function listSeriesEffects(
   appointment: Appointment,
@@ -40,29 +71,17 @@ export function listSeriesEffects(
   { scope }: WriteOptions,
   { appointments, practitioner: { timezone } }: PracticeSnapshot,
 ): Effect<Appointment>[] {
-  if (scope !== 'following' || !appointment.series_id) return [];
-  const occurrences = appointments.filter(
-    (other) =>
-      other.id !== appointment.id &&
-      other.series_id === appointment.series_id &&
-      other.status === 'booked' &&
-      compareByStart(other, appointment) > 0,
-  );
+  if (scope !== 'following') return [];
+  const occurrences = listFollowingOccurrences(appointment, appointments);
   if (patch.status === 'cancelled') {
     return occurrences.map((record) => ({ record, patch: { status: 'cancelled' } }));
   }
   if (!patch.ends_at) return [];
 
-  const startsAt = patch.starts_at ?? appointment.starts_at;
-  const durationMin = getElapsedMinutes(startsAt, patch.ends_at);
-  const dayOffset = getElapsedDays(
-    toLocalDate(appointment.starts_at, timezone),
-    toLocalDate(startsAt, timezone),
-  );
+  const range = { from: patch.starts_at ?? appointment.starts_at, to: patch.ends_at };
   return occurrences.map((record) => {
-    const date = addDays(toLocalDate(record.starts_at, timezone), dayOffset);
-    const newStart = toInstant(date, toLocalTime(startsAt, timezone), timezone);
-    return { record, patch: { starts_at: newStart, ends_at: addMinutes(newStart, durationMin) } };
+    const { from, to } = getMovedOccurrenceRange(record, appointment, range, timezone);
+    return { record, patch: { starts_at: from, ends_at: to } };
   });
 }
 
