@@ -1,0 +1,1 @@
+export { PaymentsExportScreen as default } from '@/components/dataExport/PaymentsExportScreen';

@@ -1,0 +1,1 @@
+export { PracticeExportScreen as default } from '@/components/dataExport/PracticeExportScreen';
