@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -23,6 +23,8 @@ interface NotesEditorScreenProps {
   /** The saved notes when the editor opened. */
   initialNotes: string;
   onSave: (notes: string) => Promise<void>;
+  /** Shown under the field. */
+  children?: ReactNode;
 }
 
 /** A modal that edits private notes and keeps a draft of each change. */
@@ -32,6 +34,7 @@ export function NotesEditorScreen({
   draftKey,
   initialNotes,
   onSave,
+  children,
 }: NotesEditorScreenProps): ReactElement {
   const { t } = useTranslation();
   const { initialDraft = initialNotes, saveDraft, clearDraft } = useDraft(draftKey);
@@ -67,6 +70,7 @@ export function NotesEditorScreen({
         autoFocus
         onChangeText={(text) => (text === initialNotes ? clearDraft() : saveDraft(text))}
       />
+      {children}
     </Screen>
   );
 }
