@@ -1,4 +1,5 @@
 import {
+  dropAndConfirm,
   getBlock,
   getBlockHour,
   getDragLabel,
@@ -7,7 +8,14 @@ import {
   selectView,
   tapGrid,
 } from './support/agenda';
-import { confirmBooking, fillDetails, getHeading, getSlot, pickTime } from './support/bookingPage';
+import {
+  confirmBooking,
+  fetchAppointments,
+  fillDetails,
+  getHeading,
+  getSlot,
+  pickTime,
+} from './support/bookingPage';
 import { getNextWeekDate, toInstant } from './support/dates';
 import { expect, test } from './support/fixtures';
 import { openSignedIn } from './support/preview';
@@ -75,4 +83,66 @@ test('a block held at the bottom edge scrolls the grid to the end of the day', a
   await page.mouse.move(200, 790, { steps: 5 });
 
   await expect(getDragLabel(page)).toHaveText('23:45 – 00:45');
+});
+
+test('dragging an appointment to 14:00 and confirming keeps its duration', async ({
+  page,
+  practice,
+}) => {
+  await practice.createAppointment({
+    starts_at: toInstant(TUESDAY, '10:00'),
+    ends_at: toInstant(TUESDAY, '10:45'),
+  });
+  await openSignedIn(page, practice, `/agenda?date=${TUESDAY}`);
+
+  await liftBlock(page, getBlock(page, CLIENT_NAME));
+  await moveToGridPoint(page, TUESDAY, 14);
+  await dropAndConfirm(page);
+
+  await expect(getBlock(page, CLIENT_NAME)).toHaveAccessibleName(/14:00 – 14:45/);
+  await expect
+    .poll(() => fetchAppointments(practice, TUESDAY))
+    .toMatchObject([
+      { starts_at: toInstant(TUESDAY, '14:00'), ends_at: toInstant(TUESDAY, '14:45') },
+    ]);
+});
+
+test.describe('with the phone in Los Angeles and the practice in Paris', () => {
+  test.use({ timezoneId: 'America/Los_Angeles' });
+
+  for (const { saturday, sunday, expectedStart } of [
+    { saturday: '2027-03-27', sunday: '2027-03-28', expectedStart: '2027-03-28T12:00:00Z' },
+    { saturday: '2027-10-30', sunday: '2027-10-31', expectedStart: '2027-10-31T13:00:00Z' },
+  ]) {
+    test(`09:00 blocks sit on the 09:00 row on both sides of ${sunday}`, async ({
+      page,
+      practice,
+    }) => {
+      for (const date of [saturday, sunday]) {
+        await practice.createAppointment({ starts_at: toInstant(date, '09:00') });
+      }
+      await openSignedIn(page, practice, `/agenda?date=${sunday}`);
+      await selectView(page, 'Week');
+
+      const blocks = getBlock(page, CLIENT_NAME);
+      await expect(blocks).toHaveCount(2);
+      expect(await getBlockHour(page, blocks.first(), saturday)).toBe(9);
+      expect(await getBlockHour(page, blocks.last(), sunday)).toBe(9);
+    });
+
+    test(`a drag onto ${sunday} saves the time that it showed`, async ({ page, practice }) => {
+      await practice.createAppointment({ starts_at: toInstant(saturday, '11:00') });
+      await openSignedIn(page, practice, `/agenda?date=${sunday}`);
+      await selectView(page, 'Week');
+
+      await liftBlock(page, getBlock(page, CLIENT_NAME));
+      await moveToGridPoint(page, sunday, 14);
+      await expect(getDragLabel(page)).toHaveText(/^Sun.* 14:00 – 15:00$/);
+      await dropAndConfirm(page);
+
+      await expect
+        .poll(() => fetchAppointments(practice, sunday))
+        .toMatchObject([{ starts_at: expectedStart }]);
+    });
+  }
 });

@@ -65,7 +65,12 @@ export function AgendaHeader({ view, period }: AgendaHeaderProps): ReactElement 
               </Text>
               <Icon name="chevron-down" size={20} />
             </View>
-            <Text variant="secondary" color="muted">
+            <Text
+              variant="secondary"
+              color="muted"
+              numberOfLines={Math.ceil(fontScale)}
+              adjustsFontSizeToFit
+            >
               {subtitle}
             </Text>
           </Pressable>

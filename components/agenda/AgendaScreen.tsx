@@ -6,6 +6,7 @@ import { ActivityButton } from '@/components/agenda/ActivityButton';
 import { AgendaHeader } from '@/components/agenda/AgendaHeader';
 import { MonthView } from '@/components/agenda/MonthView';
 import { TimeGridView } from '@/components/agenda/TimeGridView';
+import { SeriesExtensionNotice } from '@/components/series/SeriesExtensionNotice';
 import { Screen } from '@/components/ui/Screen';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { useAgendaPeriod } from '@/hooks/agenda/useAgendaPeriod';
@@ -45,6 +46,7 @@ export function AgendaScreen(): ReactElement {
           </View>
           <ActivityButton />
         </View>
+        <SeriesExtensionNotice />
       </View>
       {view === 'month' ? (
         <MonthView period={period} onOpenDate={openDate} />

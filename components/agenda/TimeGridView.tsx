@@ -64,9 +64,12 @@ export function TimeGridView({ view, period, onOpenDate }: TimeGridViewProps): R
           />
         )}
         {isPracticeEmpty && (
-          <View className="absolute inset-x-3 bottom-11">
+          <ScrollView
+            className="absolute inset-x-3 bottom-11 max-h-[50%]"
+            alwaysBounceVertical={false}
+          >
             <WelcomeCard />
-          </View>
+          </ScrollView>
         )}
       </View>
     </GridContext>

@@ -20,7 +20,7 @@ export function TodayButton({ today, isCompact }: TodayButtonProps): ReactElemen
       role="button"
       aria-label={t('common.today')}
       onPress={() => showAgendaDate(null)}
-      className={`min-h-11 min-w-11 items-center justify-center rounded-full bg-surface active:opacity-60 ${isCompact ? '' : 'px-4'}`}
+      className={`min-h-11 min-w-11 items-center justify-center rounded-full bg-surface active:opacity-60 ${isCompact ? '' : 'px-3.5'}`}
       style={{ boxShadow: shadows.card }}
     >
       {isCompact ? (

@@ -51,3 +51,8 @@ export async function moveToGridPoint(page: Page, date: string, hour: number) {
   const { x, y } = await getGridPoint(page, date, hour);
   await page.mouse.move(x, y, { steps: 5 });
 }
+
+export async function dropAndConfirm(page: Page) {
+  await page.mouse.up();
+  await page.getByRole('dialog').getByRole('button', { name: 'Move', exact: true }).click();
+}
