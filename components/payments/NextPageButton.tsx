@@ -11,7 +11,7 @@ export function NextPageButton({ query }: { query: PagedResult<unknown> }): Reac
   const { t } = useTranslation();
   if (!query.hasNextPage) return null;
   return (
-    <View className="gap-2">
+    <View className="gap-2 pt-1">
       {query.nextPageError && <Notice tone="error" message={describeError(query.nextPageError)} />}
       <Button
         variant="link"

@@ -1,0 +1,9 @@
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactElement } from 'react';
+
+import { RecordPaymentScreen } from '@/components/payments/RecordPaymentScreen';
+
+export default function RecordPaymentRoute(): ReactElement {
+  const { appointmentId } = useLocalSearchParams<{ appointmentId: string }>();
+  return <RecordPaymentScreen appointmentId={appointmentId} />;
+}

@@ -1,0 +1,30 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/ui/Button';
+import { useIsOffline } from '@/hooks/data/useSyncState';
+
+interface RecordInsteadButtonProps {
+  appointmentId: string;
+  variant?: 'plain' | 'primary';
+  /** Gets past a form's discard guard. */
+  leaveScreen?: (navigate: () => void) => void;
+}
+
+/** Leaves the card flow for cash or another method. */
+export function RecordInsteadButton({
+  appointmentId,
+  variant = 'plain',
+  leaveScreen = (navigate) => navigate(),
+}: RecordInsteadButtonProps): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Button
+      variant={variant}
+      label={t('payments.action.recordOther')}
+      isDisabled={useIsOffline()}
+      onPress={() => leaveScreen(() => router.replace(`/record-payment/${appointmentId}`))}
+    />
+  );
+}
