@@ -48,11 +48,12 @@ export function useAppointment(appointmentId: string): DataResult<Appointment> {
 
 /**
  * A client's whole history, newest first, cancelled ones included. Until the server has answered,
- * as when offline, it holds those of the cached months and `isPartial` is true.
+ * as when offline, it holds those of the cached months and `isPartial` is true. `hasFailed`
+ * tells a failed request from one in flight.
  */
 export function useClientAppointments(
   clientId: string,
-): DataResult<Appointment[]> & { isPartial: boolean } {
+): DataResult<Appointment[]> & { isPartial: boolean; hasFailed: boolean } {
   const filter = useMemo(() => ({ clientId }), [clientId]);
   const isClientUnsent = useSyncStore((state) =>
     state.pendingWrites.some((write) => write.action === 'create' && write.record.id === clientId),
@@ -64,7 +65,11 @@ export function useClientAppointments(
 
   const isPartial = !query.data && !isClientUnsent;
   const isLoading = isPartial && !query.error && newestFirst?.length === 0;
-  return { ...createDataResult(isLoading ? undefined : newestFirst, query), isPartial };
+  return {
+    ...createDataResult(isLoading ? undefined : newestFirst, query),
+    isPartial,
+    hasFailed: query.isError,
+  };
 }
 
 /** The online bookings, cancellations and moves that have not been marked as seen. */

@@ -1,0 +1,1 @@
+export { ArchivedClientsScreen as default } from '@/components/clients/ArchivedClientsScreen';
