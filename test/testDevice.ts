@@ -1,6 +1,8 @@
 import { act } from '@testing-library/react-native';
+import { AppState, type AppStateStatus } from 'react-native';
 
 import type { Adapters } from '@/services/adapters/types';
+import { LAST_ACTIVITY_KEY } from '@/services/lock/lockMonitor';
 import { TOKENS_KEY } from '@/services/session/SessionManager';
 import { createTestAdapters } from '@/test/adapters/createTestAdapters';
 import { TEST_NOW } from '@/test/factories';
@@ -27,6 +29,16 @@ export async function advanceTime(durationMs = 0) {
   }
 }
 
+/** Sends `appState` to every listener that is still subscribed. */
+export async function setAppState(appState: AppStateStatus) {
+  const { calls, results } = jest.mocked(AppState.addEventListener).mock;
+  const listeners = calls
+    .filter(([type], index) => type === 'change' && !results[index].value.remove.mock.lastCall)
+    .map(([, listener]) => listener);
+  act(() => listeners.forEach((listener) => listener(appState)));
+  await advanceTime();
+}
+
 export async function stopApp(view: { unmount: () => void }, downtimeMs = 0) {
   view.unmount();
   await advanceTime();
@@ -40,8 +52,10 @@ export async function createTestDevice(options: TestDeviceOptions) {
   const server = new FakeApi(options.data);
   options.configureServer?.(server);
   const adapters = createTestAdapters(options.adapters);
-  if (isSignedIn)
+  if (isSignedIn) {
     await adapters.secureStorage.setItem(TOKENS_KEY, JSON.stringify(server.issueTokens()));
+    await adapters.secureStorage.setItem(LAST_ACTIVITY_KEY, String(Date.now()));
+  }
 
   return {
     server,

@@ -3,6 +3,8 @@ import type { ReactElement } from 'react';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { BookingToasts } from '@/components/agenda/BookingToasts';
+import { LockGate } from '@/components/lock/LockGate';
+import { PushNotifications } from '@/components/settings/PushNotifications';
 import { OverlayHost } from '@/components/shell/OverlayHost';
 import { PracticeGate } from '@/components/shell/PracticeGate';
 import { ConnectionBanner } from '@/components/sync/ConnectionBanner';
@@ -14,21 +16,24 @@ export const unstable_settings = { anchor: '(tabs)' };
 export default function SignedInLayout(): ReactElement {
   return (
     <PracticeGate>
-      <OverlayHost>
-        <BookingToasts />
-        <ConnectionBanner />
-        {/* Measures the insets again: under the connection banner the top inset is zero. */}
-        <SafeAreaProvider>
-          <Stack screenOptions={STACK_SCREEN_OPTIONS}>
-            <Stack.Screen name="(tabs)" />
-            <Stack.Screen name="(pages)" />
-            <Stack.Screen
-              name="(modals)"
-              options={{ presentation: 'fullScreenModal', animation: 'slide_from_bottom' }}
-            />
-          </Stack>
-        </SafeAreaProvider>
-      </OverlayHost>
+      <LockGate>
+        <OverlayHost>
+          <BookingToasts />
+          <PushNotifications />
+          <ConnectionBanner />
+          {/* Measures the insets again: under the connection banner the top inset is zero. */}
+          <SafeAreaProvider>
+            <Stack screenOptions={STACK_SCREEN_OPTIONS}>
+              <Stack.Screen name="(tabs)" />
+              <Stack.Screen name="(pages)" />
+              <Stack.Screen
+                name="(modals)"
+                options={{ presentation: 'fullScreenModal', animation: 'slide_from_bottom' }}
+              />
+            </Stack>
+          </SafeAreaProvider>
+        </OverlayHost>
+      </LockGate>
     </PracticeGate>
   );
 }

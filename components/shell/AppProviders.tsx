@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 
+import { LockProvider } from '@/components/lock/LockProvider';
 import { DataProvider } from '@/hooks/data/DataProvider';
 import { AdaptersContext } from '@/services/adapters/context';
 import type { Adapters } from '@/services/adapters/types';
@@ -21,7 +22,9 @@ export function AppProviders({ adapters, children }: AppProvidersProps): ReactEl
     <AdaptersContext value={adapters}>
       <GestureHandlerRootView style={{ flex: 1 }}>
         <KeyboardProvider>
-          <DataProvider>{children}</DataProvider>
+          <DataProvider>
+            <LockProvider>{children}</LockProvider>
+          </DataProvider>
         </KeyboardProvider>
       </GestureHandlerRootView>
     </AdaptersContext>

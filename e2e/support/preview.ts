@@ -10,6 +10,7 @@ export async function openSignedIn(page: Page, account: Pick<Account, 'tokens'>,
     if (window === window.top && localStorage.getItem('e2e.initial-tokens') !== tokensJson) {
       localStorage.setItem('e2e.initial-tokens', tokensJson);
       localStorage.setItem('secure.session-tokens', tokensJson);
+      localStorage.setItem('secure.last-activity', String(Date.now()));
     }
   }, JSON.stringify(account.tokens));
   await page.goto(`${PREVIEW_URL}${path}`);

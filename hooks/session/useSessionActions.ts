@@ -3,7 +3,7 @@ import { useMemo } from 'react';
 import { useSessionManager } from '@/hooks/session/useSessionManager';
 import type { SessionManager } from '@/services/session/SessionManager';
 
-type SessionActions = Pick<SessionManager, 'signIn' | 'signUp' | 'signOut'>;
+type SessionActions = Pick<SessionManager, 'signIn' | 'signUp' | 'signOut' | 'deleteAccount'>;
 
 export function useSessionActions(): SessionActions {
   const sessionManager = useSessionManager();
@@ -12,6 +12,7 @@ export function useSessionActions(): SessionActions {
       signIn: (fields) => sessionManager.signIn(fields),
       signUp: (fields) => sessionManager.signUp(fields),
       signOut: () => sessionManager.signOut(),
+      deleteAccount: (password) => sessionManager.deleteAccount(password),
     }),
     [sessionManager],
   );

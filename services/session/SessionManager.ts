@@ -5,24 +5,25 @@ import { http } from '@/services/api/http';
 import { createQueryClient } from '@/services/cache/queryClient';
 import { AccountData } from '@/services/session/AccountData';
 import { EncryptedStorage } from '@/services/storage/EncryptedStorage';
+import { answerConfirmation } from '@/stores/confirmation';
 import { useSessionStore } from '@/stores/session';
 import { useSyncStore } from '@/stores/sync';
+import { hideToast } from '@/stores/toast';
 import type { TokenPair } from '@/types/models';
 import { Mutex } from '@/utils/mutex';
 
 export const TOKENS_KEY = 'session-tokens';
+/** The server deletes a whole practice before it answers. */
+const DELETION_TIMEOUT_MS = 60_000;
 
 export interface SignInFields {
   email: string;
   password: string;
 }
 
-export type SignOutTask = () => Promise<void>;
-
 /** Opens and closes the account's data as the practitioner signs in and out. */
 export class SessionManager {
   readonly queryClient = createQueryClient();
-  readonly signOutTasks = new Set<SignOutTask>();
   private account: AccountData | null = null;
   /** Outlives an expired session, so that a sign-out racing with the expiry still erases. */
   private accountId: string | null = null;
@@ -57,14 +58,16 @@ export class SessionManager {
 
   /** Erases the account's tokens, key, cache, drafts and queued writes from the phone. */
   async signOut(): Promise<void> {
-    // Local data is erased whatever these give: offline, or with the account just deleted.
-    await Promise.allSettled([...this.signOutTasks].map((task) => task()));
+    // Local data is erased even when the server cannot revoke the session.
     if (useSyncStore.getState().isServerReachable)
       await Promise.allSettled([api.post('/auth/logout')]);
-    await this.mutex.runExclusive(async () => {
-      await this.closeAccount(false);
-      await this.eraseAccount();
-    });
+    await this.endSession();
+  }
+
+  /** Deletes the account on the server, then erases it from the phone. */
+  async deleteAccount(password: string): Promise<void> {
+    await api.delete('/practitioner', { data: { password }, timeout: DELETION_TIMEOUT_MS });
+    await this.endSession();
   }
 
   /** Ends background work and leaves the disk as it is, for when the app unmounts. */
@@ -105,6 +108,13 @@ export class SessionManager {
     useSessionStore.setState({ status: 'signedIn', isRestored, isExpired: false });
   }
 
+  private endSession(): Promise<void> {
+    return this.mutex.runExclusive(async () => {
+      await this.closeAccount(false);
+      await this.eraseAccount();
+    });
+  }
+
   /** Unsent writes and drafts stay, encrypted, for this account's next sign-in. */
   private expireSession(): Promise<void> {
     return this.mutex.runExclusive(async () => {
@@ -118,6 +128,9 @@ export class SessionManager {
   private async closeAccount(isExpired: boolean): Promise<void> {
     const accountClosure = this.account?.close();
     this.clearMemory();
+    // Either may name a client, and the sign-in screen would show it.
+    hideToast();
+    answerConfirmation(false);
     useSessionStore.setState({ status: 'signedOut', isRestored: false, isExpired });
     await Promise.all([accountClosure, this.adapters.secureStorage.deleteItem(TOKENS_KEY)]);
   }
