@@ -1,23 +1,23 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, Ref } from 'react';
 import { useTranslation } from 'react-i18next';
-import { TextInput, View } from 'react-native';
+import { TextInput, View, type TextInputProps } from 'react-native';
 
 import { Icon } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
 import { colors } from '@/constants/tokens';
 
-interface SearchFieldProps {
+interface SearchFieldProps extends Pick<TextInputProps, 'autoFocus' | 'autoCapitalize'> {
   placeholder: string;
   value: string;
   onChangeText: (text: string) => void;
-  autoFocus?: boolean;
+  ref?: Ref<TextInput>;
 }
 
 export function SearchField({
   placeholder,
   value,
   onChangeText,
-  autoFocus,
+  ...inputProps
 }: SearchFieldProps): ReactElement {
   const { t } = useTranslation();
   return (
@@ -31,7 +31,7 @@ export function SearchField({
         selectionColor={colors.primary}
         value={value}
         onChangeText={onChangeText}
-        autoFocus={autoFocus}
+        {...inputProps}
         autoCorrect={false}
         enterKeyHint="search"
         className="min-h-[50px] min-w-0 flex-1 font-poppins-regular text-[16px] text-foreground web:outline-none"
