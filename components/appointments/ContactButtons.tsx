@@ -1,10 +1,9 @@
-import { openURL } from 'expo-linking';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { IconButton } from '@/components/ui/IconButton';
-import { useAction } from '@/hooks/useAction';
+import { useContactActions } from '@/hooks/useContactActions';
 
 interface ContactButtonsProps {
   name: string;
@@ -14,7 +13,7 @@ interface ContactButtonsProps {
 
 export function ContactButtons({ name, phone, email }: ContactButtonsProps): ReactElement | null {
   const { t } = useTranslation();
-  const openLink = useAction(openURL);
+  const { callPhone, sendEmail } = useContactActions();
   if (!phone && !email) return null;
   return (
     <View className="flex-row gap-1.5">
@@ -23,9 +22,7 @@ export function ContactButtons({ name, phone, email }: ContactButtonsProps): Rea
           icon="mail"
           variant="tinted"
           label={t('appointments.contact.email', { name })}
-          onPress={() =>
-            openLink.run(`mailto:${email.split('@').map(encodeURIComponent).join('@')}`)
-          }
+          onPress={() => sendEmail(email)}
         />
       ) : null}
       {phone ? (
@@ -33,7 +30,7 @@ export function ContactButtons({ name, phone, email }: ContactButtonsProps): Rea
           icon="phone"
           variant="tinted"
           label={t('appointments.contact.call', { name })}
-          onPress={() => openLink.run(`tel:${phone}`)}
+          onPress={() => callPhone(phone)}
         />
       ) : null}
     </View>

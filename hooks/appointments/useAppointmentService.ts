@@ -3,7 +3,7 @@ import { useServices } from '@/hooks/data/useServices';
 import type { Appointment } from '@/types/models';
 
 /** A neutral color and no name until the services are known. */
-export function useAppointmentService({ service_id }: Appointment): {
+export function useAppointmentService({ service_id }: Pick<Appointment, 'service_id'>): {
   name?: string;
   color: string;
 } {

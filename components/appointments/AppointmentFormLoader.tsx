@@ -1,0 +1,48 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { FormLoader, ModalScreen } from '@/components/appointments/FormLoader';
+import { Button } from '@/components/ui/Button';
+import { StatusMessage } from '@/components/ui/StatusMessage';
+import { useAppointment } from '@/hooks/data/useAppointments';
+import { navigateBack } from '@/services/navigation';
+import type { Appointment } from '@/types/models';
+
+interface AppointmentFormLoaderProps {
+  title: string;
+  appointmentId: string;
+  requiresBooked?: boolean;
+  children: (appointment: Appointment) => ReactElement;
+}
+
+/** Hands a form the appointment as it was when first known, which its write is checked against. */
+export function AppointmentFormLoader({
+  title,
+  appointmentId,
+  requiresBooked = false,
+  children,
+}: AppointmentFormLoaderProps): ReactElement {
+  const { t } = useTranslation();
+  const query = useAppointment(appointmentId);
+  const [appointment, setAppointment] = useState(query.data);
+  if (!appointment && query.data) setAppointment(query.data);
+
+  if (requiresBooked && appointment && appointment.status !== 'booked') {
+    return (
+      <ModalScreen title={title}>
+        <StatusMessage
+          icon="calendar"
+          title={t('appointments.notBooked.title')}
+          message={t('appointments.notBooked.message')}
+        >
+          <Button label={t('common.back')} onPress={navigateBack} />
+        </StatusMessage>
+      </ModalScreen>
+    );
+  }
+  return (
+    <FormLoader title={title} query={{ ...query, data: appointment }}>
+      {children}
+    </FormLoader>
+  );
+}

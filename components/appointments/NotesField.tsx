@@ -1,0 +1,41 @@
+import { useEffect, useEffectEvent, type ReactElement } from 'react';
+import { useController, type FieldValues } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { FormTextField, type FormFieldProps } from '@/components/form/FormTextField';
+import type { useDraft } from '@/hooks/data/useDraft';
+
+interface NotesFieldProps<Input extends FieldValues, Output> extends Pick<
+  FormFieldProps<Input, Output>,
+  'control' | 'name'
+> {
+  draft: ReturnType<typeof useDraft>;
+}
+
+/** Mirrors the notes to `draft`, and starts from it unless something has been typed already. */
+export function NotesField<Input extends FieldValues, Output>({
+  control,
+  name,
+  draft,
+}: NotesFieldProps<Input, Output>): ReactElement {
+  const { t } = useTranslation();
+  const { field, fieldState } = useController({ control, name });
+  const synchronizeDraft = useEffectEvent(() => {
+    if (fieldState.isDirty) draft.saveDraft(field.value);
+    else if (draft.initialDraft !== undefined) field.onChange(draft.initialDraft);
+  });
+  useEffect(() => synchronizeDraft(), []);
+
+  const isRestored = fieldState.isDirty && field.value === draft.initialDraft;
+  return (
+    <FormTextField
+      control={control}
+      name={name}
+      multiline
+      label={t('appointments.notes.title')}
+      placeholder={t('appointments.notes.placeholder')}
+      hint={isRestored ? t('appointments.notes.draftRestored') : undefined}
+      onChangeText={draft.saveDraft}
+    />
+  );
+}
