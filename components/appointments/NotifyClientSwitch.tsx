@@ -7,6 +7,7 @@ import { Row } from '@/components/ui/Row';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import type { ClientNotice } from '@/hooks/appointments/useClientNotice';
 import { useNow } from '@/hooks/useNow';
+import type { Client } from '@/types/models';
 import { hasStarted } from '@/utils/appointmentTimes';
 import { getEmailBlocker } from '@/utils/clientNotice';
 import type { Instant } from '@/utils/dates';
@@ -19,34 +20,43 @@ interface NotifyClientSwitchProps {
 }
 
 export function NotifyClientSwitch({
-  notice: { client, isShared, isOn, setIsOn },
+  notice,
   lastStartsAt,
 }: NotifyClientSwitchProps): ReactElement | null {
-  const { t } = useTranslation();
   const now = useNow();
-  if (!client || hasStarted(lastStartsAt, now)) return null;
-
-  const blocker = getEmailBlocker(client);
+  if (!notice.client || hasStarted(lastStartsAt, now)) return null;
   return (
     <Card>
-      {blocker ? (
-        <Row
-          icon="bell-off"
-          title={t('appointments.notify.unavailable')}
-          subtitle={t(`appointments.notify.${blocker}`)}
-          trailing={<ContactButtons name={getFullName(client)} phone={client.phone} />}
-        />
-      ) : (
-        <SwitchRow
-          icon="mail"
-          title={t('appointments.notify.title')}
-          subtitle={[client.email, isShared && t('appointments.notify.shared')]
-            .filter(Boolean)
-            .join('\n')}
-          isOn={isOn}
-          onChange={setIsOn}
-        />
-      )}
+      <NotifyClientRow {...notice} client={notice.client} />
     </Card>
+  );
+}
+
+/** The switch without its card, or the reason why `client` can't be emailed. */
+export function NotifyClientRow({
+  client,
+  isShared,
+  isOn,
+  setIsOn,
+}: ClientNotice & { client: Client }): ReactElement {
+  const { t } = useTranslation();
+  const blocker = getEmailBlocker(client);
+  return blocker ? (
+    <Row
+      icon="bell-off"
+      title={t('appointments.notify.unavailable')}
+      subtitle={t(`appointments.notify.${blocker}`)}
+      trailing={<ContactButtons name={getFullName(client)} phone={client.phone} />}
+    />
+  ) : (
+    <SwitchRow
+      icon="mail"
+      title={t('appointments.notify.title')}
+      subtitle={[client.email, isShared && t('appointments.notify.shared')]
+        .filter(Boolean)
+        .join('\n')}
+      isOn={isOn}
+      onChange={setIsOn}
+    />
   );
 }
