@@ -1,4 +1,5 @@
 import 'intl-pluralrules';
+import 'moment-timezone';
 import './global.css';
 
 import { registerRootComponent } from 'expo';

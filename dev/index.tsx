@@ -1,5 +1,6 @@
 import '@expo/metro-runtime';
 import 'intl-pluralrules';
+import 'moment-timezone';
 import '../global.css';
 
 import { registerRootComponent } from 'expo';

@@ -1,3 +1,4 @@
+import 'moment-timezone/builds/moment-timezone-with-data-10-year-range';
 import '../global.css';
 
 import Feather from '@expo/vector-icons/Feather';

@@ -1,4 +1,5 @@
-import moment from 'moment-timezone';
+// Each entry point adds `moment.tz`: the app with all years, the site with ten.
+import moment from 'moment';
 
 /** ISO 8601 with an offset. */
 export type Instant = string;

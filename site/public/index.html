@@ -4,8 +4,7 @@
     <meta charset="utf-8" />
     <meta name="viewport" content="width=device-width, initial-scale=1" />
     {{ head }}
-    <link rel="preload" href="/fonts/Poppins-Bold.woff2" as="font" crossorigin />
-    <link rel="preload" href="/fonts/Poppins-Regular.woff2" as="font" crossorigin />
+    <script src="/prepare-intl.js" async></script>
     <link rel="preload" href="/fonts/Poppins-SemiBold.woff2" as="font" crossorigin />
     <link rel="preload" href="/fonts/Feather.woff2" as="font" crossorigin />
     <style>

@@ -1,3 +1,5 @@
+import 'moment-timezone';
+
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
 import { appResources } from '@/translation/appResources';

@@ -25,6 +25,7 @@ _FILE_PATHS = (
     "/fonts/{path:path}",
     "/favicon.ico",
     "/link-preview.png",
+    "/prepare-intl.js",
 )
 _METHODS = ["GET", "HEAD"]
 
