@@ -75,6 +75,7 @@ function EditForm({ appointment }: { appointment: Appointment }): ReactElement {
   );
 
   function selectService(service: Service): void {
+    if (service.id === selection.serviceId) return;
     selection.setService(service);
     // Services are priced in the practice's currency, which an older appointment may not have.
     if (currency !== practiceCurrency) return;
@@ -121,7 +122,9 @@ function EditForm({ appointment }: { appointment: Appointment }): ReactElement {
         label={t(isCancelled ? 'appointments.form.lateFee' : 'appointments.form.price')}
         hint={isCancelled ? t('appointments.form.lateFeeHint') : undefined}
       />
-      <NotesField control={form.control} name="notes" draft={draft} />
+      {!appointment.client_deleted && (
+        <NotesField control={form.control} name="notes" draft={draft} />
+      )}
     </ModalScreen>
   );
 }

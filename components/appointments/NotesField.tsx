@@ -1,5 +1,5 @@
 import { useEffect, useEffectEvent, type ReactElement } from 'react';
-import { useController, type FieldValues } from 'react-hook-form';
+import { get, useController, type FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { FormTextField, type FormFieldProps } from '@/components/form/FormTextField';
@@ -19,13 +19,14 @@ export function NotesField<Input extends FieldValues, Output>({
   draft,
 }: NotesFieldProps<Input, Output>): ReactElement {
   const { t } = useTranslation();
-  const { field, fieldState } = useController({ control, name });
+  const { field, fieldState, formState } = useController({ control, name });
   const synchronizeDraft = useEffectEvent(() => {
     if (fieldState.isDirty) draft.saveDraft(field.value);
     else if (draft.initialDraft !== undefined) field.onChange(draft.initialDraft);
   });
   useEffect(() => synchronizeDraft(), []);
 
+  const savedNotes: unknown = get(formState.defaultValues, name);
   const isRestored = fieldState.isDirty && field.value === draft.initialDraft;
   return (
     <FormTextField
@@ -35,7 +36,7 @@ export function NotesField<Input extends FieldValues, Output>({
       label={t('appointments.notes.title')}
       placeholder={t('appointments.notes.placeholder')}
       hint={isRestored ? t('appointments.notes.draftRestored') : undefined}
-      onChangeText={draft.saveDraft}
+      onChangeText={(text) => (text === savedNotes ? draft.clearDraft() : draft.saveDraft(text))}
     />
   );
 }

@@ -53,7 +53,7 @@ export function ServiceField({ services, selectedId, onSelect }: ServiceFieldPro
               key={service.id}
               role="radio"
               isChecked={isSelected}
-              onPress={() => isSelected || onSelect(service)}
+              onPress={() => onSelect(service)}
               onLayout={({ nativeEvent: { layout } }) =>
                 setOffsetsById((offsets) => ({ ...offsets, [service.id]: layout.x }))
               }

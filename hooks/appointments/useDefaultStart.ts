@@ -1,10 +1,9 @@
-import moment from 'moment-timezone';
-
 import { useOpeningSchedule } from '@/hooks/agenda/useOpeningSchedule';
 import { FREE_TIME_SEARCH_DAYS } from '@/hooks/appointments/useOverlapCheck';
 import { useAgendaRange } from '@/hooks/data/useAgenda';
 import { usePractitioner } from '@/hooks/data/usePractitioner';
 import { useNow } from '@/hooks/useNow';
+import { isAgendaDate } from '@/utils/agendaPeriods';
 import { buildRange, getNextSlotStart } from '@/utils/appointmentTimes';
 import { addDays, toInstant, toLocalDate, type Instant } from '@/utils/dates';
 import { findNextFreeTime } from '@/utils/occupancy';
@@ -24,13 +23,13 @@ export function useDefaultStart(parameters: StartParameters, durationMin: number
   const schedule = useOpeningSchedule();
   const nextSlotStart = getNextSlotStart(useNow());
   const today = toLocalDate(nextSlotStart, timezone);
-  const hasDate = moment.utc(parameters.date ?? '', 'YYYY-MM-DD', true).isValid();
-  const date = hasDate && parameters.date ? parameters.date : today;
+  const { startsAt = '', date: requestedDate = '' } = parameters;
+  const hasDate = isAgendaDate(requestedDate);
+  const date = hasDate ? requestedDate : today;
   const lastDate = hasDate ? date : addDays(today, FREE_TIME_SEARCH_DAYS);
   const appointments = useAgendaRange(date, lastDate).data ?? [];
 
-  const requestedStart = moment.utc(parameters.startsAt ?? '', moment.ISO_8601, true);
-  if (requestedStart.isValid()) return requestedStart.toISOString();
+  if (isAgendaDate(toLocalDate(startsAt, timezone))) return new Date(startsAt).toISOString();
 
   const from = date === today ? nextSlotStart : toInstant(date, '00:00', timezone);
   const range = buildRange(from, durationMin);
