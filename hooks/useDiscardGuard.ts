@@ -30,7 +30,8 @@ export function useDiscardGuard(
       if (!isDiscarded) return;
       onDiscard?.();
     }
-    navigation.dispatch(data.action);
+    // `dispatch` defaults `source` to this screen, and a parent stack drops a REPLACE from it.
+    navigation.dispatch({ source: undefined, ...data.action });
   });
 
   return function leaveScreen(navigate = navigateBack) {
