@@ -51,6 +51,14 @@ export function PracticeScreen(): ReactElement {
             }
             onPress={() => router.push('/booking-page')}
           />
+          <Row
+            icon="calendar"
+            title={t('practice.feed.title')}
+            subtitle={t(
+              practitioner.calendar_feed_url ? 'practice.feed.onHint' : 'practice.feed.offHint',
+            )}
+            onPress={() => router.push('/calendar-feed')}
+          />
         </RowGroup>
       </Section>
       <Section title={t('practice.accountSection')}>

@@ -1,0 +1,1 @@
+export { WeeklyHoursScreen as default } from '@/components/availability/WeeklyHoursScreen';

@@ -1,0 +1,1 @@
+export { LinkNameScreen as default } from '@/components/bookingPage/LinkNameScreen';

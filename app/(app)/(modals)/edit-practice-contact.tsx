@@ -1,0 +1,1 @@
+export { PracticeContactScreen as default } from '@/components/bookingPage/PracticeContactScreen';

@@ -1,0 +1,1 @@
+export { ExtraHoursEditor as default } from '@/components/availability/ExtraHoursEditor';

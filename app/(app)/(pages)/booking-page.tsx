@@ -1,0 +1,1 @@
+export { BookingPageScreen as default } from '@/components/bookingPage/BookingPageScreen';

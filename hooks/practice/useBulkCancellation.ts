@@ -1,0 +1,76 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { ClientNotice } from '@/hooks/appointments/useClientNotice';
+import { useClients } from '@/hooks/data/useClients';
+import { useWrites } from '@/hooks/data/useWrites';
+import { useAction } from '@/hooks/useAction';
+import { askConfirmation } from '@/stores/confirmation';
+import type { Appointment } from '@/types/models';
+import { getEmailBlocker, isEmailShared } from '@/utils/clientNotice';
+
+export interface Cancellation {
+  appointment: Appointment;
+  isEmailed: boolean;
+  phone: string | null;
+}
+
+interface BulkCancellation {
+  getNotice: (appointment: Appointment) => ClientNotice;
+  cancelAll: (appointments: Appointment[]) => Promise<void>;
+  /** False until the clients are known, since they decide who is emailed. */
+  isReady: boolean;
+  /** Null until the practitioner has confirmed. */
+  cancellations: Cancellation[] | null;
+}
+
+/** Cancels several appointments, each with its own "Email the client" choice. */
+export function useBulkCancellation(): BulkCancellation {
+  const { t } = useTranslation();
+  const { data: clients } = useClients();
+  const { updateRecord } = useWrites();
+  const [choiceById, setChoiceById] = useState<Record<string, boolean>>({});
+  const [cancellations, setCancellations] = useState<Cancellation[] | null>(null);
+
+  function getNotice({ id, client_id }: Appointment): ClientNotice {
+    const client = clients?.find((other) => other.id === client_id);
+    const isShared = client !== undefined && isEmailShared(client, clients ?? []);
+    const canEmail = client !== undefined && getEmailBlocker(client) === null;
+    return {
+      client,
+      isShared,
+      isOn: canEmail && (choiceById[id] ?? !isShared),
+      setIsOn: (isOn) => setChoiceById((choices) => ({ ...choices, [id]: isOn })),
+    };
+  }
+
+  async function cancelAppointment(appointment: Appointment): Promise<Cancellation> {
+    const { client, isOn } = getNotice(appointment);
+    await updateRecord(
+      'appointments',
+      appointment,
+      { status: 'cancelled' },
+      { notify_client: isOn },
+    );
+    return {
+      appointment,
+      isEmailed: isOn,
+      phone: appointment.booked_phone ?? client?.phone ?? null,
+    };
+  }
+
+  const { run: cancelAll } = useAction(async (appointments: Appointment[]) => {
+    const isConfirmed = await askConfirmation({
+      title: t('availability.covered.confirmTitle', { count: appointments.length }),
+      message: t('availability.covered.confirmMessage', {
+        names: [...new Set(appointments.map(({ client_name }) => client_name))].join(', '),
+      }),
+      confirmLabel: t('availability.covered.confirm'),
+      cancelLabel: t('common.back'),
+      isDestructive: true,
+    });
+    if (isConfirmed) setCancellations(await Promise.all(appointments.map(cancelAppointment)));
+  });
+
+  return { getNotice, cancelAll, isReady: clients !== undefined, cancellations };
+}
