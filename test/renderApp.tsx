@@ -1,4 +1,4 @@
-import { renderRouter } from 'expo-router/testing-library';
+import { getMockContext, renderRouter } from 'expo-router/testing-library';
 import type { ReactElement, ReactNode } from 'react';
 
 import { AppProviders } from '@/components/shell/AppProviders';
@@ -10,6 +10,18 @@ interface RenderAppOptions extends TestDeviceOptions {
   url: string;
   /** Extra or replacement routes, by path under `app/` without the extension. */
   routes?: Record<string, () => ReactElement | null>;
+}
+
+/** `renderRouter`'s own `overrides` option mistakes `+native-intent` for a route, and throws. */
+function createRouteModules(overrides: NonNullable<RenderAppOptions['routes']>) {
+  const appContext = getMockContext('app');
+  const routeModules = { ...overrides };
+  for (const key of appContext.keys()) {
+    const path = key.replace(/^\.\/|\.tsx?$/g, '');
+    if (path in overrides) continue;
+    Object.defineProperty(routeModules, path, { enumerable: true, get: () => appContext(key) });
+  }
+  return routeModules;
 }
 
 /**
@@ -27,10 +39,7 @@ export async function renderApp({ url, routes = {}, ...options }: RenderAppOptio
     // These stores live in modules, which outlive a render.
     hideToast();
     answerConfirmation(false);
-    const view = renderRouter(
-      { appDir: 'app', overrides: routes },
-      { initialUrl, wrapper: Wrapper },
-    );
+    const view = renderRouter(createRouteModules(routes), { initialUrl, wrapper: Wrapper });
     await advanceTime();
     return view;
   }
