@@ -1,3 +1,5 @@
+import type { Page } from '@playwright/test';
+
 import {
   dropAndConfirm,
   getBlock,
@@ -22,6 +24,44 @@ import { openSignedIn } from './support/preview';
 
 const TUESDAY = getNextWeekDate(1);
 const CLIENT_NAME = 'Marie Dubois';
+
+async function saveWithNewClient(page: Page) {
+  await page.getByPlaceholder('Search or add a client').fill(CLIENT_NAME);
+  await page.getByRole('button', { name: `Add “${CLIENT_NAME}”` }).click();
+  await page.getByRole('button', { name: 'Save', exact: true }).click();
+}
+
+test('tapping Tuesday 10:00 and saving a new client shows a block in all three views', async ({
+  page,
+  practice,
+}) => {
+  await openSignedIn(page, practice, `/agenda?date=${TUESDAY}`);
+  await expect(page.getByRole('button', { name: /^Free, Tuesday/ })).toBeVisible();
+
+  await tapGrid(page, TUESDAY, 10);
+  await saveWithNewClient(page);
+
+  const block = getBlock(page, CLIENT_NAME);
+  await expect(block).toHaveAccessibleName(/Tuesday.*10:00 – 11:00/);
+  await selectView(page, 'Week');
+  await expect(block).toBeInViewport();
+  await selectView(page, 'Month');
+  await expect(page.getByRole('button', { name: /^Tuesday.*, 1 appointment$/ })).toBeVisible();
+  await expect
+    .poll(() => fetchAppointments(practice, TUESDAY))
+    .toMatchObject([{ starts_at: toInstant(TUESDAY, '10:00'), client_name: CLIENT_NAME }]);
+});
+
+test('after saving, the agenda shows the day and the hour of the new appointment', async ({
+  page,
+  practice,
+}) => {
+  await openSignedIn(page, practice, `/new-appointment?startsAt=${toInstant(TUESDAY, '02:00')}`);
+
+  await saveWithNewClient(page);
+
+  await expect(getBlock(page, CLIENT_NAME)).toBeInViewport({ ratio: 1 });
+});
 
 test('a booking on the public page reaches the open agenda and leaves the page', async ({
   browser,
