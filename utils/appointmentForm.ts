@@ -2,10 +2,9 @@ import Joi from 'joi';
 
 import type { Client, Service } from '@/types/models';
 import { allowNotes } from '@/utils/notesSchema';
-import { allowText, requireAmount } from '@/utils/validation';
+import { allowText, MAX_CLIENT_NAME_LENGTH, requireAmount } from '@/utils/validation';
 
 const MAX_REASON_LENGTH = 1000;
-const MAX_NAME_LENGTH = 100;
 const RECENT_CLIENT_COUNT = 5;
 
 export const optionalNotesSchema = Joi.object({ notes: allowNotes().empty('').default(null) });
@@ -32,7 +31,7 @@ export function splitFullName(name: string): Pick<Client, 'first_name' | 'last_n
 export function classifyClientName(text: string): 'valid' | 'tooLong' | 'notAName' {
   if (!/[^\d\s+()./-]/.test(text) || text.includes('@')) return 'notAName';
   const parts = Object.values(splitFullName(text));
-  return parts.some((part) => part.length > MAX_NAME_LENGTH) ? 'tooLong' : 'valid';
+  return parts.some((part) => part.length > MAX_CLIENT_NAME_LENGTH) ? 'tooLong' : 'valid';
 }
 
 /** The clients seen most recently. One without a visit counts from the day they were added. */

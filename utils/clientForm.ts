@@ -6,9 +6,13 @@ import type { ClientIdentity } from '@/utils/clientDuplicates';
 import type { LocalDate } from '@/utils/dates';
 import { allowNotes } from '@/utils/notesSchema';
 import { formatPhoneNumber, parsePhoneNumber } from '@/utils/phone';
-import { allowEmail, allowPhone, allowText, requireText } from '@/utils/validation';
-
-const MAX_NAME_LENGTH = 100;
+import {
+  allowEmail,
+  allowPhone,
+  allowText,
+  MAX_CLIENT_NAME_LENGTH,
+  requireText,
+} from '@/utils/validation';
 
 export type ClientFields = ClientIdentity & Pick<Client, 'notes'>;
 export type ClientFormValues = Record<keyof ClientFields, string>;
@@ -34,8 +38,8 @@ export function buildClientSchema(
   messages: { 'date.invalid': string; 'date.future': string },
 ): Joi.ObjectSchema {
   return Joi.object({
-    first_name: requireText(MAX_NAME_LENGTH),
-    last_name: allowText(MAX_NAME_LENGTH).default(''),
+    first_name: requireText(MAX_CLIENT_NAME_LENGTH),
+    last_name: allowText(MAX_CLIENT_NAME_LENGTH).default(''),
     phone: allowPhone(country),
     email: allowEmail(),
     birth_date: allowText(datePattern.length)

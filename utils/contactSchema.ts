@@ -1,8 +1,6 @@
 import Joi from 'joi';
 
-import { allowPhone, requireEmail, requireText } from '@/utils/validation';
-
-const MAX_NAME_LENGTH = 100;
+import { allowPhone, requireEmail, MAX_CLIENT_NAME_LENGTH, requireText } from '@/utils/validation';
 
 /** The booking page's contact form. `country` completes a phone number in national form. */
 export function buildContactSchema(
@@ -11,8 +9,8 @@ export function buildContactSchema(
 ): Joi.ObjectSchema {
   return Joi.object({
     for_other_person: Joi.boolean(),
-    first_name: requireText(MAX_NAME_LENGTH),
-    last_name: requireText(MAX_NAME_LENGTH),
+    first_name: requireText(MAX_CLIENT_NAME_LENGTH),
+    last_name: requireText(MAX_CLIENT_NAME_LENGTH),
     email: requireEmail(),
     phone: allowPhone(country),
     consent: Joi.valid(true).messages({ 'any.only': consentMessage }),

@@ -8,6 +8,7 @@ import { parsePhoneNumber } from '@/utils/phone';
  * left empty yields null. `useValidatedForm` translates their error codes.
  */
 
+export const MAX_CLIENT_NAME_LENGTH = 100;
 const MIN_PASSWORD_LENGTH = 8;
 const MAX_PASSWORD_LENGTH = 128;
 
