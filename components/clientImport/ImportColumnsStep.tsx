@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { ImportColumnRow } from '@/components/clientImport/ImportColumnRow';
 import { ImportFooter } from '@/components/clientImport/ImportFooter';
+import { Button } from '@/components/ui/Button';
 import { PageHeader } from '@/components/ui/PageHeader';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { Screen } from '@/components/ui/Screen';
@@ -25,6 +26,9 @@ export function ImportColumnsStep({
 }: ImportColumnsStepProps): ReactElement {
   const { t } = useTranslation();
   const [changedFields, setChangedFields] = useState<Record<number, ImportField>>({});
+  // An address book's export has dozens of columns without a sample.
+  const [showsEmptyColumns, setShowsEmptyColumns] = useState(false);
+  const emptyCount = columns.filter(({ samples }) => samples.length === 0).length;
   const fields = columns.map(({ field }, index) => changedFields[index] ?? field);
   const hasChanges = columns.some(({ field }, index) => field !== fields[index]);
 
@@ -50,8 +54,7 @@ export function ImportColumnsStep({
       <RowGroup>
         {columns.map(
           (column, index) =>
-            // An address book's export has dozens of empty columns.
-            column.samples.length > 0 && (
+            (showsEmptyColumns || column.samples.length > 0) && (
               <ImportColumnRow
                 key={index}
                 column={column}
@@ -60,6 +63,13 @@ export function ImportColumnsStep({
                 onChange={(field) => setChangedFields({ ...changedFields, [index]: field })}
               />
             ),
+        )}
+        {emptyCount > 0 && !showsEmptyColumns && (
+          <Button
+            variant="link"
+            label={t('clientImport.columns.showEmpty', { emptyCount })}
+            onPress={() => setShowsEmptyColumns(true)}
+          />
         )}
       </RowGroup>
     </Screen>

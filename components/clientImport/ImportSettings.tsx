@@ -30,6 +30,11 @@ export function ImportSettings({
       ? []
       : `${getColumnName(column, index)} → ${t(`clientImport.field.${column.field}`)}`,
   );
+  const ignoredCount = result.columns.filter(
+    ({ field, samples }) => field === 'ignored' && samples.length > 0,
+  ).length;
+  const ignoredLines =
+    ignoredCount > 0 ? [t('clientImport.columns.ignored', { count: ignoredCount })] : [];
 
   return (
     <>
@@ -55,7 +60,7 @@ export function ImportSettings({
           <Row
             icon="columns"
             title={t('clientImport.columns.title')}
-            subtitle={mappings.join('\n')}
+            subtitle={[...mappings, ...ignoredLines].join('\n')}
             isDisabled={progress !== null}
             onPress={onEditColumns}
           />

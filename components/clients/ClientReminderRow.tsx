@@ -4,12 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { SelectRow } from '@/components/ui/SelectRow';
 import { usePractitioner } from '@/hooks/data/usePractitioner';
 import type { Client, ClientUpdate } from '@/types/models';
+import { BOOKING_RULES, listRuleChoices, toLargestUnit } from '@/utils/bookingRules';
 
-const HOURS_PER_DAY = 24;
-const LEAD_HOURS = [2, 12, 24, 48, 72, 168];
-
-/** A lead time in hours; null follows the practitioner's. */
-type ReminderChoice = number | null | 'off';
+/** The lead time that stands for no reminder among the choices. */
+const NO_REMINDER = 0;
 
 interface ClientReminderRowProps {
   client: Client;
@@ -18,36 +16,33 @@ interface ClientReminderRowProps {
 
 export function ClientReminderRow({ client, onChange }: ClientReminderRowProps): ReactElement {
   const { t } = useTranslation();
-  const { reminder_lead_h: defaultLeadHours } = usePractitioner();
+  const practitioner = usePractitioner();
 
-  function describeLeadTime(hours: number | null): string {
-    if (hours === null) return t('clients.preferences.reminderOff');
-    return hours % HOURS_PER_DAY === 0
-      ? t('clients.preferences.daysBefore', { count: hours / HOURS_PER_DAY })
-      : t('clients.preferences.hoursBefore', { count: hours });
+  function describeLeadTime(hours: number): string {
+    if (hours === NO_REMINDER) return t('clients.preferences.reminderOff');
+    const { unit, count } = toLargestUnit(hours * BOOKING_RULES.reminder_lead_h.unitMinutes);
+    const duration = t(`availability.duration.${unit}`, { count });
+    return t('availability.rules.reminder_lead_h.value', { duration });
   }
 
-  // An imported client can have a lead time that is not in the list.
-  const ownLeadHours = client.reminder_lead_h === null ? [] : [client.reminder_lead_h];
-  const leadHours = [...new Set([...LEAD_HOURS, ...ownLeadHours])].sort((a, b) => a - b);
-  const setting = describeLeadTime(defaultLeadHours);
+  const setting = describeLeadTime(practitioner.reminder_lead_h ?? NO_REMINDER);
+  const leadHours = listRuleChoices('reminder_lead_h', client.reminder_lead_h ?? NO_REMINDER);
 
   return (
-    <SelectRow<ReminderChoice>
+    <SelectRow<number | null>
       icon="bell"
       title={t('clients.preferences.reminder')}
       message={t('clients.preferences.reminderMessage')}
       options={[
         { value: null, label: t('clients.preferences.reminderDefault', { setting }) },
         ...leadHours.map((hours) => ({ value: hours, label: describeLeadTime(hours) })),
-        { value: 'off', label: t('clients.preferences.reminderOff') },
       ]}
-      value={client.reminders_enabled ? client.reminder_lead_h : 'off'}
-      onChange={(choice) =>
+      value={client.reminders_enabled ? client.reminder_lead_h : NO_REMINDER}
+      onChange={(hours) =>
         onChange(
-          choice === 'off'
+          hours === NO_REMINDER
             ? { reminders_enabled: false }
-            : { reminders_enabled: true, reminder_lead_h: choice },
+            : { reminders_enabled: true, reminder_lead_h: hours },
         )
       }
     />
