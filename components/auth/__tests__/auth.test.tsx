@@ -1,0 +1,82 @@
+import { screen } from '@testing-library/react-native';
+
+import { fillFields, pressControl, renderWithoutAgenda } from '@/test/account';
+import { TEST_PASSWORD } from '@/test/fakeApi/FakeApi';
+import { advanceTime } from '@/test/testDevice';
+
+const EMAIL = 'anna@example.com';
+
+function renderSignedOut(url: string) {
+  return renderWithoutAgenda({ url, isSignedIn: false, routes: { onboarding: () => null } });
+}
+
+describe('sign-in', () => {
+  test('opens the agenda without the lock', async () => {
+    const app = await renderSignedOut('/sign-in');
+    fillFields({ 'Email address': EMAIL, Password: TEST_PASSWORD });
+    await pressControl('Sign in');
+    expect(app.getPathname()).toBe('/agenda');
+    expect(app.adapters.biometrics.authenticate).not.toHaveBeenCalled();
+  });
+
+  test('shows a wrong password and keeps the input', async () => {
+    await renderSignedOut('/sign-in');
+    fillFields({ 'Email address': EMAIL, Password: 'wrong' });
+    await pressControl('Sign in');
+    expect(screen.getByText('The email address or password is incorrect.')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Email address')).toHaveDisplayValue(EMAIL);
+  });
+
+  test('says when the server is unreachable', async () => {
+    const app = await renderSignedOut('/sign-in');
+    await app.setOffline(true);
+    fillFields({ 'Email address': EMAIL, Password: TEST_PASSWORD });
+    await pressControl('Sign in');
+    expect(screen.getByText(/can’t be reached/)).toBeOnTheScreen();
+  });
+
+  test('says when the session has expired', async () => {
+    const app = await renderWithoutAgenda({ url: '/practice' });
+    app.server.revokeSession();
+    await advanceTime(5000);
+    expect(screen.getByText('Your session has ended')).toBeOnTheScreen();
+  });
+});
+
+describe('sign-up', () => {
+  test('leads to onboarding', async () => {
+    const app = await renderSignedOut('/sign-up');
+    fillFields({ 'Email address': EMAIL, Password: TEST_PASSWORD });
+    await pressControl('Create account');
+    expect(app.getPathname()).toBe('/onboarding');
+  });
+
+  test('refuses a short password without a request', async () => {
+    const app = await renderSignedOut('/sign-up');
+    fillFields({ 'Email address': EMAIL, Password: 'short' });
+    await pressControl('Create account');
+    expect(screen.getByText('Use at least 8 characters.')).toBeOnTheScreen();
+    expect(app.server.getRequests('POST', '/auth/signup')).toEqual([]);
+  });
+
+  test('shows that the email is taken', async () => {
+    const app = await renderSignedOut('/sign-up');
+    app.server.fail('POST', '/auth/signup', 409, 'email_taken');
+    fillFields({ 'Email address': EMAIL, Password: TEST_PASSWORD });
+    await pressControl('Create account');
+    expect(screen.getByText('An account already uses this email address.')).toBeOnTheScreen();
+  });
+});
+
+test('a password reset is requested for the email typed at sign-in', async () => {
+  const app = await renderSignedOut('/sign-in');
+  app.server.on('POST', '/auth/reset', () => [202]);
+  fillFields({ 'Email address': 'anna+work@example.com' });
+  await pressControl('Forgot your password?');
+  await pressControl('Send the link');
+  expect(app.server.getRequests('POST', '/auth/reset')[0].body).toEqual({
+    email: 'anna+work@example.com',
+    language: 'en',
+  });
+  expect(screen.getByText('Check your inbox')).toBeOnTheScreen();
+});
