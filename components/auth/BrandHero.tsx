@@ -1,27 +1,44 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { BrandMark } from '@/components/ui/BrandMark';
 import { Text } from '@/components/ui/Text';
 
-/** The name and the promise of the app, beside a large mark that the panel crops. */
+/** In a shorter window the full panel would push the form out of view. */
+const MIN_FULL_PANEL_WINDOW_HEIGHT = 760;
+
 export function BrandHero(): ReactElement {
   const { t } = useTranslation();
-  return (
-    <View className="max-h-[320px] min-h-[176px] grow justify-end overflow-hidden rounded-sheet bg-primary p-5">
-      <View className="absolute -right-24 -top-28 h-[340px] w-[340px] items-center justify-center rounded-full bg-primary-light/40">
-        <View className="h-[256px] w-[256px] items-center justify-center rounded-full bg-primary-light/70">
-          <View className="h-[172px] w-[172px] rounded-full bg-primary-subtle" />
+  const { height, fontScale } = useWindowDimensions();
+
+  if (height / fontScale < MIN_FULL_PANEL_WINDOW_HEIGHT) {
+    return (
+      <View className="flex-row items-center gap-3 rounded-sheet bg-primary p-4">
+        <View className="h-16 w-16 items-center justify-center rounded-full bg-primary-subtle">
+          <BrandMark size={46} />
+        </View>
+        <View className="flex-1">
+          <Text variant="title">{t('common.appName')}</Text>
+          <Text variant="secondary" weight="medium">
+            {t('auth.tagline')}
+          </Text>
         </View>
       </View>
-      <View className="absolute right-[18px] top-[6px]">
-        <BrandMark size={112} />
+    );
+  }
+
+  return (
+    <View className="grow justify-end overflow-hidden rounded-sheet bg-primary p-5">
+      <View className="absolute -right-20 -top-20 h-80 w-80 items-center justify-center rounded-full bg-primary-light/30">
+        <View className="h-56 w-56 items-center justify-center rounded-full bg-primary-light/50">
+          <View className="h-36 w-36 items-center justify-center rounded-full bg-primary-subtle">
+            <BrandMark size={100} />
+          </View>
+        </View>
       </View>
-      <View className="gap-1 pt-20">
-        <Text variant="display" numberOfLines={1} adjustsFontSizeToFit>
-          {t('common.appName')}
-        </Text>
+      <View className="pt-28">
+        <Text variant="display">{t('common.appName')}</Text>
         <Text weight="medium" className="max-w-[280px]">
           {t('auth.tagline')}
         </Text>

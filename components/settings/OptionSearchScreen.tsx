@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { CardSegment } from '@/components/ui/CardSegment';
 import { ChoiceRow } from '@/components/ui/ChoiceRow';
 import { PageHeader } from '@/components/ui/PageHeader';
 import { Screen } from '@/components/ui/Screen';
@@ -54,7 +55,7 @@ export function OptionSearchScreen({
           keyExtractor={(option) => option.value}
           keyboardDismissMode="on-drag"
           keyboardShouldPersistTaps="handled"
-          contentContainerStyle={{ paddingHorizontal: 20, paddingBottom: insets.bottom + 20 }}
+          contentContainerStyle={{ paddingBottom: insets.bottom }}
           ListEmptyComponent={
             <StatusMessage
               icon="search"
@@ -63,9 +64,7 @@ export function OptionSearchScreen({
             />
           }
           renderItem={({ item, index }) => (
-            <View
-              className={`overflow-hidden border-border bg-surface ${index === 0 ? 'rounded-t-card' : 'border-t'} ${index === matches.length - 1 ? 'rounded-b-card' : ''}`}
-            >
+            <CardSegment isFirst={index === 0} isLast={index === matches.length - 1}>
               <ChoiceRow
                 role="radio"
                 title={item.label}
@@ -73,7 +72,7 @@ export function OptionSearchScreen({
                 isSelected={item.value === selectedValue}
                 onPress={() => onSelect(item.value)}
               />
-            </View>
+            </CardSegment>
           )}
         />
       </View>
