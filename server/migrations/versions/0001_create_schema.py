@@ -464,6 +464,7 @@ def upgrade() -> None:
         sa.Column("cancel_reason", sa.Text(), nullable=True),
         sa.Column("cancel_token", sa.Text(), nullable=True),
         sa.Column("price_cents", sa.Integer(), nullable=False),
+        sa.Column("paid_cents", sa.BigInteger(), nullable=False),
         sa.Column("currency", sa.String(length=3), nullable=False),
         sa.Column("booked_name", sa.Text(), nullable=True),
         sa.Column("booked_phone", sa.Text(), nullable=True),
@@ -529,7 +530,7 @@ def upgrade() -> None:
         "appointments",
         ["client_id", "starts_at"],
         unique=False,
-        postgresql_include=["id", "status", "price_cents", "currency", "service_id"],
+        postgresql_include=["status", "price_cents", "paid_cents", "currency", "service_id"],
     )
     op.create_index(
         "appointments_pending_reminder_idx",
@@ -555,6 +556,13 @@ def upgrade() -> None:
     )
     op.create_index(
         op.f("appointments_service_id_idx"), "appointments", ["service_id"], unique=False
+    )
+    op.create_index(
+        "appointments_unpaid_idx",
+        "appointments",
+        ["practitioner_id", "starts_at"],
+        unique=False,
+        postgresql_where=sa.text("paid_cents < price_cents AND status <> 'cancelled'"),
     )
     op.create_index(
         "appointments_unseen_idx",
@@ -666,6 +674,11 @@ def downgrade() -> None:
         table_name="appointments",
         postgresql_where=sa.text("unseen_change IS NOT NULL"),
     )
+    op.drop_index(
+        "appointments_unpaid_idx",
+        table_name="appointments",
+        postgresql_where=sa.text("paid_cents < price_cents AND status <> 'cancelled'"),
+    )
     op.drop_index(op.f("appointments_service_id_idx"), table_name="appointments")
     op.drop_index(
         op.f("appointments_series_id_idx"),
@@ -683,7 +696,7 @@ def downgrade() -> None:
     op.drop_index(
         op.f("appointments_client_id_starts_at_idx"),
         table_name="appointments",
-        postgresql_include=["id", "status", "price_cents", "currency", "service_id"],
+        postgresql_include=["status", "price_cents", "paid_cents", "currency", "service_id"],
     )
     op.drop_table("appointments")
     op.drop_index(op.f("series_client_id_idx"), table_name="series")
