@@ -2,7 +2,7 @@ from datetime import datetime, timedelta
 from enum import StrEnum, auto
 from uuid import UUID
 
-from sqlalchemy import CheckConstraint, Index, String, UniqueConstraint, text
+from sqlalchemy import BigInteger, CheckConstraint, Index, String, UniqueConstraint, text
 from sqlalchemy.orm import Mapped, mapped_column
 
 from calendula.availability.intervals import Interval
@@ -53,7 +53,13 @@ class Appointment(OwnedRecord):
             None,
             "client_id",
             "starts_at",
-            postgresql_include=["id", "status", "price_cents", "currency", "service_id"],
+            postgresql_include=["status", "price_cents", "paid_cents", "currency", "service_id"],
+        ),
+        Index(
+            "appointments_unpaid_idx",
+            "practitioner_id",
+            "starts_at",
+            postgresql_where=text("paid_cents < price_cents AND status <> 'cancelled'"),
         ),
         Index(None, "service_id"),
         Index(None, "series_id", postgresql_where=text("series_id IS NOT NULL")),
@@ -83,6 +89,8 @@ class Appointment(OwnedRecord):
     cancel_reason: Mapped[str | None] = mapped_column(EncryptedText)
     cancel_token: Mapped[str | None] = mapped_column(unique=True, default=generate_token)
     price_cents: Mapped[int]
+    # The sum of the approved payments, which `payments.models.update_paid_cents` maintains.
+    paid_cents: Mapped[int] = mapped_column(BigInteger, default=0)
     currency: Mapped[str] = mapped_column(String(3))
     booked_name: Mapped[str | None]
     booked_phone: Mapped[str | None]

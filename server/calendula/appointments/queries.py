@@ -13,7 +13,6 @@ from calendula.appointments.schemas import AppointmentResponse
 from calendula.clients.models import Client
 from calendula.errors import NotFoundError
 from calendula.localization.catalogs import translate
-from calendula.payments.amounts import PAID_CENTS
 from calendula.practitioners.models import Practitioner
 
 InstantOperand = datetime | ColumnElement[datetime]
@@ -30,9 +29,9 @@ _RESPONSE_COLUMNS = [
     column for column in Appointment.__table__.c if column.name in AppointmentResponse.model_fields
 ]
 
-APPOINTMENTS_QUERY = select(
-    *_RESPONSE_COLUMNS, _CLIENT_NAME.label("client_name"), PAID_CENTS.label("paid_cents")
-).where(Appointment.practitioner_id == bindparam("practitioner_id"))
+APPOINTMENTS_QUERY = select(*_RESPONSE_COLUMNS, _CLIENT_NAME.label("client_name")).where(
+    Appointment.practitioner_id == bindparam("practitioner_id")
+)
 
 
 def build_overlap_condition(

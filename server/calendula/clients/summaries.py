@@ -3,7 +3,7 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import DateTime, Integer, bindparam, func, select, true, tuple_
+from sqlalchemy import DateTime, Integer, and_, bindparam, func, select, true, tuple_
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from calendula.appointments.models import Appointment, AppointmentStatus
@@ -15,22 +15,22 @@ from calendula.practitioners.models import Practitioner
 
 NOW = bindparam("now", type_=DateTime(timezone=True))
 IS_CLIENT_APPOINTMENT = Appointment.client_id == Client.id
+IS_PAST_VISIT = and_(
+    Appointment.starts_at <= NOW,
+    Appointment.status.in_([AppointmentStatus.BOOKED, AppointmentStatus.COMPLETED]),
+)
+IS_FUTURE_VISIT = and_(Appointment.starts_at > NOW, Appointment.status == AppointmentStatus.BOOKED)
+IS_DUE = and_(Appointment.currency == bindparam("currency"), build_is_due_condition(NOW))
 
 VISITS = (
     select(
-        func.count().label("visit_count"), func.max(Appointment.starts_at).label("last_visit_at")
+        func.count().filter(IS_PAST_VISIT).label("visit_count"),
+        func.max(Appointment.starts_at).filter(IS_PAST_VISIT).label("last_visit_at"),
+        func.min(Appointment.starts_at).filter(IS_FUTURE_VISIT).label("next_visit_at"),
+        func.coalesce(func.sum(DUE_CENTS).filter(IS_DUE), 0).label("due_cents"),
     )
-    .where(
-        IS_CLIENT_APPOINTMENT,
-        Appointment.starts_at <= NOW,
-        Appointment.status.in_([AppointmentStatus.BOOKED, AppointmentStatus.COMPLETED]),
-    )
+    .where(IS_CLIENT_APPOINTMENT)
     .lateral()
-)
-NEXT_VISIT_AT = select(func.min(Appointment.starts_at)).where(
-    IS_CLIENT_APPOINTMENT,
-    Appointment.starts_at > NOW,
-    Appointment.status == AppointmentStatus.BOOKED,
 )
 LAST_SERVICE_ID = (
     select(Appointment.service_id)
@@ -38,20 +38,9 @@ LAST_SERVICE_ID = (
     .order_by(Appointment.starts_at.desc())
     .limit(1)
 )
-CLIENT_DUE_CENTS = select(func.coalesce(func.sum(DUE_CENTS), 0)).where(
-    IS_CLIENT_APPOINTMENT,
-    Appointment.currency == bindparam("currency"),
-    build_is_due_condition(NOW),
-)
 
 SUMMARY_QUERY = (
-    select(
-        *Client.__table__.columns,
-        VISITS,
-        NEXT_VISIT_AT.label("next_visit_at"),
-        LAST_SERVICE_ID.label("last_service_id"),
-        CLIENT_DUE_CENTS.label("due_cents"),
-    )
+    select(*Client.__table__.columns, VISITS, LAST_SERVICE_ID.label("last_service_id"))
     .join_from(Client, VISITS, true())
     .where(Client.practitioner_id == bindparam("practitioner_id"))
 )

@@ -3,19 +3,11 @@
 from datetime import datetime
 from enum import StrEnum, auto
 
-from sqlalchemy import ColumnElement, and_, func, select
+from sqlalchemy import ColumnElement, and_, literal_column
 
 from calendula.appointments.models import Appointment, AppointmentStatus
-from calendula.payments.models import Payment, PaymentStatus
 
-# A refund changes the payment's status, which takes it out of this sum.
-PAID_CENTS = (
-    select(func.coalesce(func.sum(Payment.amount_cents), 0))
-    .where(Payment.appointment_id == Appointment.id, Payment.status == PaymentStatus.APPROVED)
-    .correlate(Appointment)
-    .scalar_subquery()
-)
-DUE_CENTS = Appointment.price_cents - PAID_CENTS
+DUE_CENTS = Appointment.price_cents - Appointment.paid_cents
 
 
 class PaymentState(StrEnum):
@@ -37,6 +29,7 @@ def build_is_due_condition(now: datetime | ColumnElement[datetime]) -> ColumnEle
     """
     return and_(
         Appointment.starts_at <= now,
-        Appointment.status != AppointmentStatus.CANCELLED,
-        DUE_CENTS > 0,
+        # Without parameters, a prepared statement can use `appointments_unpaid_idx`.
+        Appointment.status != literal_column(f"'{AppointmentStatus.CANCELLED}'"),
+        Appointment.paid_cents < Appointment.price_cents,
     )

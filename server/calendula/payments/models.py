@@ -3,10 +3,22 @@ from enum import StrEnum, auto
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import CheckConstraint, Index, String, UniqueConstraint
+from sqlalchemy import (
+    CheckConstraint,
+    Connection,
+    Index,
+    String,
+    UniqueConstraint,
+    event,
+    func,
+    inspect,
+    select,
+    update,
+)
 from sqlalchemy.dialects.postgresql import JSONB
-from sqlalchemy.orm import Mapped, mapped_column
+from sqlalchemy.orm import Mapped, Mapper, mapped_column
 
+from calendula.appointments.models import Appointment
 from calendula.database import OwnedRecord, build_owned_foreign_key
 
 
@@ -64,3 +76,23 @@ class Payment(OwnedRecord):
         if self.receipt_sequence is None:
             return None
         return f"{self.receipt_year}-{self.receipt_sequence:04d}"
+
+
+@event.listens_for(Payment, "after_insert")
+@event.listens_for(Payment, "after_update")
+def update_paid_cents(_: Mapper[Payment], connection: Connection, payment: Payment) -> None:
+    """Store the sum on the appointment, so that an index finds the unpaid ones.
+
+    `lock_schedule` serializes each payment's creation and changes of status. Its amount and its
+    appointment never change.
+    """
+    if not inspect(payment).attrs.status.history.has_changes():
+        return
+    paid_cents = select(func.coalesce(func.sum(Payment.amount_cents), 0)).where(
+        Payment.appointment_id == payment.appointment_id, Payment.status == PaymentStatus.APPROVED
+    )
+    connection.execute(
+        update(Appointment)
+        .where(Appointment.id == payment.appointment_id)
+        .values(paid_cents=paid_cents.scalar_subquery())
+    )
