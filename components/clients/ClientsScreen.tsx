@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { useDeferredValue, useMemo, useState, type ReactElement } from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -19,8 +19,8 @@ import { groupByInitial } from '@/utils/clientListItems';
 export function ClientsScreen(): ReactElement {
   const { t } = useTranslation();
   const [typedText, setTypedText] = useState('');
-  // The field shows each key at once, and the rows follow in a render that can be interrupted.
-  const searchText = useDeferredValue(typedText.trim());
+  // Not deferred: FlashList stores its props while rendering, so an interrupted render breaks it.
+  const searchText = typedText.trim();
   const { data: allClients = [] } = useClients();
   const query = useClientSearch(searchText);
   const { data: matches } = query;
