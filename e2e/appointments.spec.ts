@@ -88,12 +88,10 @@ test('a move keeps the duration and emails the client', async ({ page, practice 
   await page.getByRole('radio', { name: '15:00' }).click();
   await getButton(page, 'Move').click();
 
-  await expect
-    .poll(fetchStored)
-    .toMatchObject({
-      starts_at: toInstant(TUESDAY, '15:00'),
-      ends_at: toInstant(TUESDAY, '16:00'),
-    });
+  await expect.poll(fetchStored).toMatchObject({
+    starts_at: toInstant(TUESDAY, '15:00'),
+    ends_at: toInstant(TUESDAY, '16:00'),
+  });
   expect((await waitForEmail(email, /^Appointment moved/)).text).toContain('15:00');
 });
 
@@ -191,7 +189,7 @@ test('the agenda offers to extend a series that is ending', async ({ page, pract
   const series = await createWeeklySeries(practice, 2);
   await openSignedIn(page, practice);
 
-  await getButton(page, /^The series of Marie Dubois/).click();
+  await getButton(page, /^Marie Dubois’s series/).click();
   await page.getByRole('textbox', { name: 'Number of dates' }).fill('2');
   await getButton(page, 'Save 2 appointments').click();
 

@@ -9,6 +9,7 @@ import {
   toLocalDate,
   toLocalTime,
   type Instant,
+  type LocalDate,
   type LocalTime,
 } from '@/utils/dates';
 import { SLOT_MINUTES } from '@/utils/minuteRanges';
@@ -74,10 +75,19 @@ export function getNextSlotStart(now: Date): Instant {
   return new Date(Math.ceil(now.getTime() / SLOT_MS) * SLOT_MS).toISOString();
 }
 
-/** The same weekday and wall-clock time, in the first week after both `startsAt` and today. */
-export function getRebookingStart(startsAt: Instant, now: Date, timezone: string): Instant {
-  const date = toLocalDate(startsAt, timezone);
-  const elapsedDays = Math.max(0, getElapsedDays(date, toLocalDate(now, timezone)));
-  const weekCount = Math.floor(elapsedDays / 7) + 1;
-  return toInstant(addDays(date, weekCount * 7), toLocalTime(startsAt, timezone), timezone);
+/**
+ * The same weekday and wall-clock time, on the first date after both `startsAt` and today that is
+ * not among `bookedDates`.
+ */
+export function getRebookingStart(
+  startsAt: Instant,
+  bookedDates: LocalDate[],
+  now: Date,
+  timezone: string,
+): Instant {
+  const originalDate = toLocalDate(startsAt, timezone);
+  const elapsedDays = Math.max(0, getElapsedDays(originalDate, toLocalDate(now, timezone)));
+  let date = addDays(originalDate, (Math.floor(elapsedDays / 7) + 1) * 7);
+  while (bookedDates.includes(date)) date = addDays(date, 7);
+  return toInstant(date, toLocalTime(startsAt, timezone), timezone);
 }

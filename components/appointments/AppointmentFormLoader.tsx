@@ -1,7 +1,8 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { FormLoader, ModalScreen } from '@/components/appointments/FormLoader';
+import { ModalScreen } from '@/components/appointments/ModalScreen';
+import { EditorLoader } from '@/components/practice/EditorLoader';
 import { Button } from '@/components/ui/Button';
 import { StatusMessage } from '@/components/ui/StatusMessage';
 import { useAppointment } from '@/hooks/data/useAppointments';
@@ -24,25 +25,23 @@ export function AppointmentFormLoader({
 }: AppointmentFormLoaderProps): ReactElement {
   const { t } = useTranslation();
   const query = useAppointment(appointmentId);
-  const [appointment, setAppointment] = useState(query.data);
-  if (!appointment && query.data) setAppointment(query.data);
-
-  if (requiresBooked && appointment && appointment.status !== 'booked') {
-    return (
-      <ModalScreen title={title}>
-        <StatusMessage
-          icon="calendar"
-          title={t('appointments.notBooked.title')}
-          message={t('appointments.notBooked.message')}
-        >
-          <Button label={t('common.back')} onPress={navigateBack} />
-        </StatusMessage>
-      </ModalScreen>
-    );
-  }
   return (
-    <FormLoader title={title} query={{ ...query, data: appointment }}>
-      {children}
-    </FormLoader>
+    <EditorLoader title={title} query={query} select={(appointment) => appointment}>
+      {(appointment) =>
+        requiresBooked && appointment.status !== 'booked' ? (
+          <ModalScreen title={title}>
+            <StatusMessage
+              icon="calendar"
+              title={t('appointments.notBooked.title')}
+              message={t('appointments.notBooked.message')}
+            >
+              <Button label={t('common.back')} onPress={navigateBack} />
+            </StatusMessage>
+          </ModalScreen>
+        ) : (
+          children(appointment)
+        )
+      }
+    </EditorLoader>
   );
 }

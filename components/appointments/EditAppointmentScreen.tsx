@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { AppointmentFormLoader } from '@/components/appointments/AppointmentFormLoader';
 import { AppointmentSummaryCard } from '@/components/appointments/AppointmentSummaryCard';
 import { ClientField } from '@/components/appointments/ClientField';
-import { ModalScreen } from '@/components/appointments/FormLoader';
+import { ModalScreen } from '@/components/appointments/ModalScreen';
 import { NotesField } from '@/components/appointments/NotesField';
 import { NotifyClientSwitch } from '@/components/appointments/NotifyClientSwitch';
 import { SaveAppointmentButton } from '@/components/appointments/SaveAppointmentButton';

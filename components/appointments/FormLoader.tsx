@@ -1,8 +1,7 @@
-import type { ComponentProps, ReactElement, ReactNode } from 'react';
+import type { ComponentProps, ReactNode } from 'react';
 
-import { PageHeader } from '@/components/ui/PageHeader';
+import { ModalScreen } from '@/components/appointments/ModalScreen';
 import { QueryContent } from '@/components/ui/QueryContent';
-import { Screen } from '@/components/ui/Screen';
 
 interface FormLoaderProps<Data> extends ComponentProps<typeof QueryContent<Data>> {
   title: string;
@@ -16,11 +15,4 @@ export function FormLoader<Data>({ title, query, children }: FormLoaderProps<Dat
       <QueryContent query={query}>{children}</QueryContent>
     </ModalScreen>
   );
-}
-
-export function ModalScreen({
-  title,
-  ...screenProps
-}: Omit<ComponentProps<typeof Screen>, 'header'> & { title: string }): ReactElement {
-  return <Screen header={<PageHeader title={title} dismissal="close" />} {...screenProps} />;
 }

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { ScrollView } from 'react-native';
 
 import { Chip } from '@/components/ui/Chip';
 import { Section } from '@/components/ui/Section';
@@ -49,17 +49,24 @@ export function FreeTimeChips({
           {t('appointments.move.noFreeTimes')}
         </Text>
       ) : (
-        <View role="radiogroup" aria-label={title} className="flex-row flex-wrap gap-2">
+        // One row, so that the email switch stays in view however many times are free.
+        <ScrollView
+          horizontal
+          role="radiogroup"
+          aria-label={title}
+          showsHorizontalScrollIndicator={false}
+          className="-mx-5"
+          contentContainerClassName="gap-2 px-5"
+        >
           {starts.map((start) => (
             <Chip
               key={start}
               label={formatTime(start)}
-              className="min-w-[23%]"
               isSelected={isSameInstant(start, range.from)}
               onPress={() => onSelect(start)}
             />
           ))}
-        </View>
+        </ScrollView>
       )}
     </Section>
   );

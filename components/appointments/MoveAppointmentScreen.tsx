@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { AppointmentFormLoader } from '@/components/appointments/AppointmentFormLoader';
 import { AppointmentSummaryCard } from '@/components/appointments/AppointmentSummaryCard';
-import { ModalScreen } from '@/components/appointments/FormLoader';
+import { ModalScreen } from '@/components/appointments/ModalScreen';
 import { FreeTimeChips } from '@/components/appointments/FreeTimeChips';
 import { NotifyClientSwitch } from '@/components/appointments/NotifyClientSwitch';
 import { OverlapNotice } from '@/components/appointments/OverlapNotice';

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ClientField } from '@/components/appointments/ClientField';
-import { ModalScreen } from '@/components/appointments/FormLoader';
+import { ModalScreen } from '@/components/appointments/ModalScreen';
 import { NotesField } from '@/components/appointments/NotesField';
 import { NotifyClientSwitch } from '@/components/appointments/NotifyClientSwitch';
 import { SaveAppointmentButton } from '@/components/appointments/SaveAppointmentButton';

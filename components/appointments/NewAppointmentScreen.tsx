@@ -2,7 +2,8 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { FormLoader, ModalScreen } from '@/components/appointments/FormLoader';
+import { FormLoader } from '@/components/appointments/FormLoader';
+import { ModalScreen } from '@/components/appointments/ModalScreen';
 import { NewAppointmentForm } from '@/components/appointments/NewAppointmentForm';
 import { Button } from '@/components/ui/Button';
 import { StatusMessage } from '@/components/ui/StatusMessage';

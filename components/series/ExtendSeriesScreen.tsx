@@ -1,7 +1,8 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { FormLoader, ModalScreen } from '@/components/appointments/FormLoader';
+import { FormLoader } from '@/components/appointments/FormLoader';
+import { ModalScreen } from '@/components/appointments/ModalScreen';
 import { NotifyClientSwitch } from '@/components/appointments/NotifyClientSwitch';
 import { SeriesLengthFields } from '@/components/series/SeriesLengthFields';
 import { SeriesPreview } from '@/components/series/SeriesPreview';

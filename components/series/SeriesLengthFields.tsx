@@ -45,27 +45,29 @@ export function SeriesLengthFields({ plan }: { plan: SeriesPlan }): ReactElement
         value={length.mode}
         onChange={selectMode}
       />
-      {length.mode === 'count' ? (
-        <CountField
-          text={length.text}
-          error={error}
-          onChange={(text) => setLength({ mode: 'count', text })}
-        />
-      ) : (
-        <>
-          <Card>
-            <DateTimeRow
-              mode="date"
-              title={t('series.length.until')}
-              value={length.date}
-              minimum={recurrence.firstDate}
-              maximum={getLatestUntil(recurrence)}
-              onChange={(date) => setLength({ mode: 'until', date })}
-            />
-          </Card>
-          <FieldError message={error} />
-        </>
-      )}
+      <View className="gap-2 pt-1">
+        {length.mode === 'count' ? (
+          <CountField
+            text={length.text}
+            error={error}
+            onChange={(text) => setLength({ mode: 'count', text })}
+          />
+        ) : (
+          <>
+            <Card>
+              <DateTimeRow
+                mode="date"
+                title={t('series.length.until')}
+                value={length.date}
+                minimum={recurrence.firstDate}
+                maximum={getLatestUntil(recurrence)}
+                onChange={(date) => setLength({ mode: 'until', date })}
+              />
+            </Card>
+            <FieldError message={error} />
+          </>
+        )}
+      </View>
     </Section>
   );
 }

@@ -17,7 +17,7 @@ import { joinDetails } from '@/utils/text';
 export function SeriesPreview({ plan }: { plan: SeriesPlan }): ReactElement | null {
   const { t } = useTranslation();
   const { formatTimeRange } = usePracticeFormatter();
-  const { formatMediumDay } = useDayFormatter();
+  const { formatMediumDay, formatShortDay } = useDayFormatter();
   const isOffline = useIsOffline();
   const { preview, conflicts, keptOccurrences } = plan;
 
@@ -53,8 +53,8 @@ export function SeriesPreview({ plan }: { plan: SeriesPlan }): ReactElement | nu
           icon="calendar"
           title={t('series.plan.summary', {
             count: keptOccurrences.length,
-            firstDate: formatMediumDay(first.starts_at),
-            lastDate: formatMediumDay(last.starts_at),
+            firstDate: formatShortDay(first.starts_at),
+            lastDate: formatShortDay(last.starts_at),
           })}
           message={conflicts.length === 0 ? t('series.plan.noConflicts') : undefined}
         />

@@ -34,12 +34,24 @@ describe('getRebookingStart', () => {
   test('keeps the wall-clock time across a DST change', () => {
     const now = new Date('2027-10-25T10:00:00Z');
 
-    expect(getRebookingStart('2027-10-25T07:00:00Z', now, PARIS)).toBe('2027-11-01T08:00:00.000Z');
+    expect(getRebookingStart('2027-10-25T07:00:00Z', [], now, PARIS)).toBe(
+      '2027-11-01T08:00:00.000Z',
+    );
   });
 
   test('gives the coming weekday for an old appointment', () => {
     const now = new Date('2027-01-12T10:00:00Z');
 
-    expect(getRebookingStart('2026-11-05T09:00:00Z', now, PARIS)).toBe('2027-01-14T09:00:00.000Z');
+    expect(getRebookingStart('2026-11-05T09:00:00Z', [], now, PARIS)).toBe(
+      '2027-01-14T09:00:00.000Z',
+    );
+  });
+
+  test('skips the dates that the client has already booked', () => {
+    const now = new Date('2027-01-12T10:00:00Z');
+
+    expect(
+      getRebookingStart('2027-01-12T09:00:00Z', ['2027-01-19', '2027-01-26'], now, PARIS),
+    ).toBe('2027-02-02T09:00:00.000Z');
   });
 });

@@ -232,14 +232,14 @@ describe('the offer to extend', () => {
   test('leads from the agenda to the new dates', async () => {
     const app = await renderAgenda();
 
-    await pressButton(/The series of Camille Roux ends on 28 Jan/);
+    await pressButton(/Camille Roux’s series ends on 28 Jan/);
     await typeText('Number of dates', '2');
     await pressButton('Save 2 appointments');
 
     expect(app.server.getRequests('POST', extensionPath)).toMatchObject([
       { body: { count: 2, notify_client: true } },
     ]);
-    expect(screen.queryByText(/The series of/)).toBeNull();
+    expect(screen.queryByText(/series ends/)).toBeNull();
   });
 
   test('can be declined', async () => {
@@ -250,6 +250,6 @@ describe('the offer to extend', () => {
     expect(app.server.getRequests('PATCH', `/series/${series.id}`)).toMatchObject([
       { body: { extension_declined: true } },
     ]);
-    expect(screen.queryByText(/The series of/)).toBeNull();
+    expect(screen.queryByText(/series ends/)).toBeNull();
   });
 });
