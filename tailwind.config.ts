@@ -12,7 +12,10 @@ function mapValues<Input, Output>(
 export default {
   content: {
     relative: true,
-    files: ['./{app,components,constants,dev,hooks,services}/**/*.{ts,tsx}', '!./**/__tests__/**'],
+    // Tailwind watches the fixed prefix of each pattern, so none may start at the repository root.
+    files: ['app', 'components', 'dev', 'services'].map(
+      (directory) => `./${directory}/**/*.{ts,tsx}`,
+    ),
   },
   darkMode: 'class',
   presets: [require('nativewind/preset')],
