@@ -28,7 +28,7 @@ _CONTENT_SECURITY_POLICY = (
 class HtmlShell:
     def __init__(self, directory: Path, public_url: str) -> None:
         self.public_url = public_url
-        self.template = Template((directory / "index.html").read_text(encoding="utf-8"))
+        self.template: Template = Template((directory / "index.html").read_text(encoding="utf-8"))
         self.chunk_url_by_language = {
             language: f"/{_SCRIPT_DIRECTORY}/{path.name}"
             for language in Language
