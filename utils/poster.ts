@@ -28,7 +28,7 @@ const STYLES = `
   p { font-size: 15pt; line-height: 1.4; color: ${colors.muted}; }
   svg { width: 95mm; max-width: 100%; }
   .link { font-weight: 600; color: ${colors.foreground}; }
-  footer p { font-size: 12pt; }
+  footer p { font-size: 12pt; white-space: pre-line; }
 `;
 
 /** A self-contained page to print, with `bookingUrl` as a vector QR code. */

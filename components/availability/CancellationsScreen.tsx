@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 
 import { ContactButtons } from '@/components/appointments/ContactButtons';
 import { ClientNotToldNotice } from '@/components/sync/ClientNotToldNotice';
-import { PendingBadge } from '@/components/sync/PendingBadge';
 import { Avatar } from '@/components/ui/Avatar';
 import { Button } from '@/components/ui/Button';
 import { PageHeader } from '@/components/ui/PageHeader';
@@ -14,6 +13,7 @@ import { Section } from '@/components/ui/Section';
 import { StatusMessage } from '@/components/ui/StatusMessage';
 import { useDayFormatter } from '@/hooks/appointments/useDayFormatter';
 import { usePractitioner } from '@/hooks/data/usePractitioner';
+import { useIsClientNoticePending } from '@/hooks/data/useSyncState';
 import type { Cancellation } from '@/hooks/practice/useBulkCancellation';
 import { navigateBack } from '@/services/navigation';
 import { formatPhoneNumber } from '@/utils/phone';
@@ -72,6 +72,8 @@ function CancellationSection({
 function CancellationRow({ appointment, isEmailed, phone }: Cancellation): ReactElement {
   const { t } = useTranslation();
   const { country } = usePractitioner();
+  const isPending = useIsClientNoticePending(appointment.id);
+  const isTold = isEmailed && !isPending;
   const name = appointment.client_name;
   const startText = capitalize(useDayFormatter().formatDayAndTime(appointment.starts_at));
   const phoneText = phone ? formatPhoneNumber(phone, country) : t('availability.cancelled.noPhone');
@@ -79,14 +81,8 @@ function CancellationRow({ appointment, isEmailed, phone }: Cancellation): React
     <Row
       leading={<Avatar name={name} />}
       title={name}
-      subtitle={isEmailed ? startText : `${startText}\n${phoneText}`}
-      trailing={
-        isEmailed ? (
-          <PendingBadge recordId={appointment.id} />
-        ) : (
-          <ContactButtons name={name} phone={phone} />
-        )
-      }
+      subtitle={isTold ? startText : `${startText}\n${phoneText}`}
+      trailing={!isTold && <ContactButtons name={name} phone={phone} />}
     />
   );
 }

@@ -1,6 +1,7 @@
 import { usePractitioner } from '@/hooks/data/usePractitioner';
 import { useServerCache } from '@/hooks/data/useServerCache';
 import { api } from '@/services/api/client';
+import type { Practitioner } from '@/types/models';
 
 interface CalendarFeed {
   /** Null while the feed is off. */
@@ -11,12 +12,14 @@ interface CalendarFeed {
 }
 
 export function useCalendarFeed(): CalendarFeed {
-  const { id, calendar_feed_url } = usePractitioner();
-  const { refreshRecord } = useServerCache();
+  const { calendar_feed_url } = usePractitioner();
+  const { storeRecord } = useServerCache();
 
   async function sendRequest(method: 'POST' | 'DELETE'): Promise<void> {
     await api.request({ method, url: '/calendar-feed' });
-    await refreshRecord('practitioner', id);
+    // Unlike `refreshRecord`, this rejects, so a revoked address is never shown as the new one.
+    const { data } = await api.get<Practitioner>('/practitioner');
+    storeRecord('practitioner', data);
   }
 
   return {
