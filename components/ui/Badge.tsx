@@ -22,9 +22,11 @@ interface BadgeProps {
 export function Badge({ label, tone = 'neutral', icon }: BadgeProps): ReactElement {
   const { className, color } = TONES[tone];
   return (
-    <View className={`flex-row items-center gap-1 rounded-full border px-2 py-px ${className}`}>
+    <View
+      className={`max-w-full flex-row items-center gap-1 rounded-full border px-2 py-px ${className}`}
+    >
       {icon && <Icon name={icon} size={12} color={color} />}
-      <Text variant="caption" weight="semibold" color={color}>
+      <Text variant="caption" weight="semibold" color={color} className="shrink">
         {label}
       </Text>
     </View>
