@@ -25,11 +25,12 @@ export function ImportSettings({
 }: ImportSettingsProps): ReactElement {
   const { t } = useTranslation();
   const hasDates = result.columns.some(({ field }) => field === 'birth_date');
-  const mappings = result.columns.flatMap((column, index) =>
-    column.field === 'ignored' || column.samples.length === 0
-      ? []
-      : `${getColumnName(column, index)} → ${t(`clientImport.field.${column.field}`)}`,
-  );
+  const mappings = result.columns.flatMap((column, index) => {
+    if (column.field === 'ignored' || column.samples.length === 0) return [];
+    const columnName = getColumnName(column, index);
+    const fieldName = t(`clientImport.field.${column.field}`);
+    return columnName === fieldName ? fieldName : `${columnName} → ${fieldName}`;
+  });
   const ignoredCount = result.columns.filter(
     ({ field, samples }) => field === 'ignored' && samples.length > 0,
   ).length;

@@ -17,7 +17,7 @@ export function ContactShortcuts({ phone, email }: Pick<Client, 'phone' | 'email
         role="button"
         aria-label={label}
         onPress={onPress}
-        className="min-h-11 grow flex-row items-center justify-center gap-1.5 rounded-full border border-primary-light bg-surface px-2 py-1 active:opacity-60"
+        className="min-h-11 grow flex-row items-center justify-center gap-1 rounded-full border border-primary-light bg-surface px-1.5 py-1 active:opacity-60"
       >
         <Icon name={icon} size={16} color="primary-strong" />
         <Text variant="secondary" weight="semibold">
@@ -28,7 +28,7 @@ export function ContactShortcuts({ phone, email }: Pick<Client, 'phone' | 'email
   }
 
   return (
-    <View className="flex-row flex-wrap gap-2 px-4 py-3">
+    <View className="flex-row flex-wrap gap-1.5 px-4 py-3">
       {phone ? renderShortcut('phone', t('clients.contact.call'), () => callPhone(phone)) : null}
       {phone
         ? renderShortcut('message-circle', t('clients.contact.text'), () => sendText(phone))
