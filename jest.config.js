@@ -28,5 +28,6 @@ function createProject(platform) {
 
 module.exports = {
   projects: [createProject('ios'), createProject('android')],
-  testTimeout: 30_000,
+  // Routes load on first render, so with an empty cache a test also waits for their transformation.
+  testTimeout: 240_000,
 };
