@@ -3,8 +3,10 @@
 import csv
 import io
 import re
+from codecs import BOM_UTF8
 from collections.abc import Iterable, Sequence
 from decimal import Decimal
+from itertools import chain
 
 from babel import Locale, numbers
 
@@ -41,14 +43,17 @@ def select_delimiter(locale: Locale) -> str:
     return ";" if has_decimal_comma or locale.territory in SEMICOLON_COUNTRIES else ","
 
 
-def write_csv(headers: Sequence[str], rows: Iterable[Sequence[Cell]], locale: Locale) -> bytes:
-    """Serialise a table with the decimal symbol and the delimiter that `locale` implies."""
+def encode_rows(rows: Iterable[Sequence[Cell]], locale: Locale) -> bytes:
+    """Serialise rows with the decimal symbol and the delimiter that `locale` implies."""
     decimal_symbol = numbers.get_decimal_symbol(locale)
     output = io.StringIO()
     # A spreadsheet that expects the other delimiter would split an unquoted cell, and could
     # evaluate the part after the split as a formula.
     writer = csv.writer(output, delimiter=select_delimiter(locale), quoting=csv.QUOTE_ALL)
-    writer.writerow(headers)
     writer.writerows([format_cell(cell, decimal_symbol) for cell in row] for row in rows)
+    return output.getvalue().encode()
+
+
+def write_csv(headers: Sequence[str], rows: Iterable[Sequence[Cell]], locale: Locale) -> bytes:
     # Excel reads a file without a byte order mark in the system's legacy code page.
-    return output.getvalue().encode("utf-8-sig")
+    return BOM_UTF8 + encode_rows(chain([headers], rows), locale)

@@ -1,52 +1,52 @@
 """All of a practice's data as a ZIP archive, with the API's field names."""
 
 import io
-import json
-from collections.abc import Mapping, Sequence
+from collections.abc import Sequence
 from datetime import date, time
+from typing import IO
 from zipfile import ZIP_DEFLATED, ZipFile
 
+from babel import Locale
 from fastapi.concurrency import run_in_threadpool
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from calendula.database import Base
-from calendula.exports.csv_writer import Cell, write_csv
-from calendula.exports.rows import fetch_rows
+from calendula.exports.csv_writer import Cell, encode_rows, write_csv
+from calendula.exports.rows import AnyRow, fetch_batches
 from calendula.exports.tables import EXPORTED_TABLES, get_headers
 from calendula.localization.formats import select_locale
 from calendula.practitioners.models import Practitioner
 
-Rows = Sequence[Sequence[object]]
-
 
 def convert_to_cell(value: object) -> Cell:
+    if value is None or isinstance(value, str):
+        return value
     # Spreadsheets translate "true" and "false" when they save the file again, but not 1 and 0.
     if isinstance(value, int):
         return int(value)
     if isinstance(value, date | time):
         return value.isoformat()
-    if isinstance(value, dict):
-        return json.dumps(value, ensure_ascii=False)
-    return None if value is None else str(value)
+    return str(value)
 
 
-def write_archive(practitioner: Practitioner, rows_by_model: Mapping[type[Base], Rows]) -> bytes:
-    locale = select_locale(practitioner.language, practitioner.country)
-    profile_headers = ("email", *get_headers(Practitioner))
-    profile = [convert_to_cell(getattr(practitioner, name)) for name in profile_headers]
-    output = io.BytesIO()
-    with ZipFile(output, "w", ZIP_DEFLATED) as archive:
-        archive.writestr("practitioner.csv", write_csv(profile_headers, [profile], locale))
-        for model, rows in rows_by_model.items():
-            cells = ([convert_to_cell(value) for value in row] for row in rows)
-            content = write_csv(get_headers(model), cells, locale)
-            archive.writestr(f"{model.__tablename__}.csv", content)
-    return output.getvalue()
+def write_profile(practitioner: Practitioner, locale: Locale) -> bytes:
+    headers = ("email", *get_headers(Practitioner))
+    cells = [convert_to_cell(getattr(practitioner, name)) for name in headers]
+    return write_csv(headers, [cells], locale)
+
+
+def append_rows(file: IO[bytes], rows: Sequence[AnyRow], locale: Locale) -> None:
+    file.write(encode_rows(([convert_to_cell(value) for value in row] for row in rows), locale))
 
 
 async def build_practice_archive(session: AsyncSession, practitioner: Practitioner) -> bytes:
-    rows_by_model: dict[type[Base], Rows] = {
-        table.model: await fetch_rows(session, table.build_query(practitioner.id))
-        for table in EXPORTED_TABLES
-    }
-    return await run_in_threadpool(write_archive, practitioner, rows_by_model)
+    """Compress each batch as it arrives, so that memory holds only the compressed data."""
+    locale = select_locale(practitioner.language, practitioner.country)
+    output = io.BytesIO()
+    with ZipFile(output, "w", ZIP_DEFLATED) as archive:
+        archive.writestr("practitioner.csv", write_profile(practitioner, locale))
+        for table in EXPORTED_TABLES:
+            with archive.open(f"{table.model.__tablename__}.csv", "w") as file:
+                file.write(write_csv(get_headers(table.model), [], locale))
+                async for rows in fetch_batches(session, table.build_query(practitioner.id)):
+                    await run_in_threadpool(append_rows, file, rows, locale)
+    return output.getvalue()

@@ -4,7 +4,7 @@ from dataclasses import dataclass, field
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Select, select, true
+from sqlalchemy import JSON, ColumnElement, Select, Text, Uuid, cast, select, true
 from sqlalchemy.orm import InstrumentedAttribute
 
 from calendula.appointments.models import Appointment
@@ -25,6 +25,12 @@ def get_headers(model: type[Base]) -> tuple[str, ...]:
     return tuple(column.name for column in model.__table__.c if column.name not in OMITTED_COLUMNS)
 
 
+def select_column(column: ColumnElement[Any]) -> ColumnElement[Any]:
+    """Leave the formatting to PostgreSQL where Python would only parse a value to print it."""
+    # An anonymous label keeps ORDER BY on the column instead of its text.
+    return cast(column, Text).label(None) if isinstance(column.type, JSON | Uuid) else column
+
+
 @dataclass(frozen=True)
 class ExportedTable:
     model: type[OwnedRecord]
@@ -32,7 +38,7 @@ class ExportedTable:
     condition: ColumnElement[bool] = field(default_factory=true)
 
     def build_query(self, practitioner_id: UUID) -> Select[*tuple[Any, ...]]:
-        columns = [self.model.__table__.c[name] for name in get_headers(self.model)]
+        columns = [select_column(self.model.__table__.c[name]) for name in get_headers(self.model)]
         return (
             select(*columns)
             .where(self.model.practitioner_id == practitioner_id, self.condition)
