@@ -40,7 +40,7 @@ def upgrade() -> None:
         sa.Column("position", sa.BigInteger(), sa.Identity(always=False), nullable=False),
         sa.Column("account_id", sa.Uuid(), nullable=False),
         sa.Column("client_id", sa.Uuid(), nullable=True),
-        sa.Column("appointment_id", sa.Uuid(), nullable=True),
+        sa.Column("appointment_ids", sa.ARRAY(sa.Uuid()), nullable=False),
         sa.Column(
             "kind",
             sa.Enum(
@@ -465,6 +465,7 @@ def upgrade() -> None:
         sa.Column("cancel_token", sa.Text(), nullable=True),
         sa.Column("price_cents", sa.Integer(), nullable=False),
         sa.Column("paid_cents", sa.BigInteger(), nullable=False),
+        sa.Column("has_late_fee", sa.Boolean(), server_default=sa.text("false"), nullable=False),
         sa.Column("currency", sa.String(length=3), nullable=False),
         sa.Column("booked_name", sa.Text(), nullable=True),
         sa.Column("booked_phone", sa.Text(), nullable=True),
@@ -530,7 +531,14 @@ def upgrade() -> None:
         "appointments",
         ["client_id", "starts_at"],
         unique=False,
-        postgresql_include=["status", "price_cents", "paid_cents", "currency", "service_id"],
+        postgresql_include=[
+            "status",
+            "price_cents",
+            "paid_cents",
+            "has_late_fee",
+            "currency",
+            "service_id",
+        ],
     )
     op.create_index(
         "appointments_pending_reminder_idx",
@@ -562,7 +570,9 @@ def upgrade() -> None:
         "appointments",
         ["practitioner_id", "starts_at"],
         unique=False,
-        postgresql_where=sa.text("paid_cents < price_cents AND status <> 'cancelled'"),
+        postgresql_where=sa.text(
+            "paid_cents < price_cents AND (status <> 'cancelled' OR has_late_fee)"
+        ),
     )
     op.create_index(
         "appointments_unseen_idx",
@@ -677,7 +687,9 @@ def downgrade() -> None:
     op.drop_index(
         "appointments_unpaid_idx",
         table_name="appointments",
-        postgresql_where=sa.text("paid_cents < price_cents AND status <> 'cancelled'"),
+        postgresql_where=sa.text(
+            "paid_cents < price_cents AND (status <> 'cancelled' OR has_late_fee)"
+        ),
     )
     op.drop_index(op.f("appointments_service_id_idx"), table_name="appointments")
     op.drop_index(
@@ -696,7 +708,14 @@ def downgrade() -> None:
     op.drop_index(
         op.f("appointments_client_id_starts_at_idx"),
         table_name="appointments",
-        postgresql_include=["status", "price_cents", "paid_cents", "currency", "service_id"],
+        postgresql_include=[
+            "status",
+            "price_cents",
+            "paid_cents",
+            "has_late_fee",
+            "currency",
+            "service_id",
+        ],
     )
     op.drop_table("appointments")
     op.drop_index(op.f("series_client_id_idx"), table_name="series")
