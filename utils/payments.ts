@@ -12,7 +12,7 @@ export type ManualMethodName = (typeof MANUAL_METHOD_NAMES)[number];
 
 export interface PaymentDay {
   date: LocalDate;
-  payments: Payment[];
+  payments: [Payment, ...Payment[]];
 }
 
 export function getMethodName({ method, method_detail }: MethodFields): MethodName {

@@ -12,7 +12,7 @@ export function PaymentDaySection({ day }: { day: PaymentDay }): ReactElement {
   const { describeDate, describeMethod, describeTime } = usePaymentLabels();
   return (
     <View className="pt-4">
-      <Section title={describeDate(day.date)}>
+      <Section title={describeDate(day.payments[0].paid_at)}>
         <RowGroup>
           {day.payments.map((payment) => (
             <PaymentRow

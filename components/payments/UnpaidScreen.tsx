@@ -18,7 +18,6 @@ import { usePaymentLabels } from '@/hooks/payments/usePaymentLabels';
 import { usePracticeFormatter } from '@/hooks/usePracticeFormatter';
 import { navigateBack } from '@/services/navigation';
 import type { Schemas } from '@/types/models';
-import { toLocalDate } from '@/utils/dates';
 import { joinDetails } from '@/utils/text';
 
 type UnpaidAppointment = Schemas['UnpaidAppointment'];
@@ -55,7 +54,7 @@ export function UnpaidScreen(): ReactElement {
 
 function UnpaidRow({ appointment }: { appointment: UnpaidAppointment }): ReactElement {
   const { t } = useTranslation();
-  const { formatMoney, timezone } = usePracticeFormatter();
+  const { formatMoney } = usePracticeFormatter();
   const { describeDate } = usePaymentLabels();
   const { client_name, currency, due_cents, price_cents, starts_at, status } = appointment;
   return (
@@ -63,7 +62,7 @@ function UnpaidRow({ appointment }: { appointment: UnpaidAppointment }): ReactEl
       leading={<Avatar name={client_name} />}
       title={client_name}
       subtitle={joinDetails(
-        describeDate(toLocalDate(starts_at, timezone)),
+        describeDate(starts_at),
         status === 'no_show' ? t('agenda.mark.no_show') : appointment.service_name,
       )}
       onPress={() => router.navigate(`/appointment/${appointment.appointment_id}`)}

@@ -1,9 +1,10 @@
 import { useTranslation } from 'react-i18next';
 
+import { useDayFormatter } from '@/hooks/appointments/useDayFormatter';
 import { usePracticeFormatter } from '@/hooks/usePracticeFormatter';
 import { useToday } from '@/hooks/useToday';
 import type { Payment } from '@/types/models';
-import { addDays, toLocalDate, type LocalDate } from '@/utils/dates';
+import { addDays, toLocalDate, type Instant } from '@/utils/dates';
 import { getMethodName, isBackdated } from '@/utils/payments';
 import { capitalize } from '@/utils/text';
 
@@ -11,7 +12,7 @@ interface PaymentLabels {
   /** "Cash", or "Visa •••• 4242". */
   describeMethod: (payment: Payment) => string;
   /** "Today", "Yesterday", "Thu 14 Jan", or the date with its year when that is another. */
-  describeDate: (date: LocalDate) => string;
+  describeDate: (instant: Instant) => string;
   describeTime: (payment: Payment) => string | null;
   /** "Today, 11:02". */
   describeDateTime: (payment: Payment) => string;
@@ -19,7 +20,8 @@ interface PaymentLabels {
 
 export function usePaymentLabels(): PaymentLabels {
   const { t } = useTranslation();
-  const { formatDate, formatTime, timezone } = usePracticeFormatter();
+  const { formatTime, timezone } = usePracticeFormatter();
+  const { formatMediumDay } = useDayFormatter();
   const today = useToday();
 
   function describeMethod(payment: Payment): string {
@@ -27,11 +29,11 @@ export function usePaymentLabels(): PaymentLabels {
     return payment.last4 ? `${capitalize(payment.card_brand ?? name)} •••• ${payment.last4}` : name;
   }
 
-  function describeDate(date: LocalDate): string {
+  function describeDate(instant: Instant): string {
+    const date = toLocalDate(instant, timezone);
     if (date === today) return t('common.today');
     if (date === addDays(today, -1)) return t('common.yesterday');
-    const isThisYear = date.slice(0, 4) === today.slice(0, 4);
-    return capitalize(formatDate(date, isThisYear ? 'medium' : 'shortWithYear'));
+    return capitalize(formatMediumDay(instant));
   }
 
   function describeTime(payment: Payment): string | null {
@@ -39,8 +41,7 @@ export function usePaymentLabels(): PaymentLabels {
   }
 
   function describeDateTime(payment: Payment): string {
-    const date = describeDate(toLocalDate(payment.paid_at, timezone));
-    return [date, describeTime(payment)].filter(Boolean).join(', ');
+    return [describeDate(payment.paid_at), describeTime(payment)].filter(Boolean).join(', ');
   }
 
   return { describeMethod, describeDate, describeTime, describeDateTime };
