@@ -32,8 +32,7 @@ def create_celery_app(settings: Settings, clock: Clock = read_system_clock) -> C
     signals.setup_logging.connect(_configure_worker_logging)
     app = Celery("calendula", broker=settings.broker_url or _build_database_broker_url(settings))
     app.conf.update(
-        # The schedule has only intervals, so it needs no state file.
-        beat_scheduler="celery.beat:Scheduler",
+        beat_scheduler="calendula.notifications.beat_scheduler:ReconnectingScheduler",
         # Keep reconnecting to the broker, however long it is unreachable.
         broker_connection_max_retries=None,
         task_ignore_result=True,
