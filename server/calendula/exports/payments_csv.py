@@ -101,6 +101,7 @@ async def build_payments_csv(
         .order_by(Payment.paid_at, Payment.receipt_sequence, Payment.id)
         .options(
             defer(Payment.receipt),
+            defer(Payment.receipt_issuer),
             load_only(Client.first_name, Client.last_name, Client.deleted_at),
         )
     )
