@@ -1,6 +1,17 @@
+from datetime import timedelta
 from uuid import uuid4
 
 import pytest
+from argon2 import PasswordHasher
+from argon2.profiles import CHEAPEST
+from sqlalchemy import select
+from sqlalchemy.ext.asyncio import async_sessionmaker
+
+from calendula.auth import passwords
+from calendula.auth.models import PasswordResetToken
+from calendula.practitioners.models import Practitioner
+from calendula.tokens import hash_token
+from tests.support.factory import PASSWORD
 
 
 @pytest.fixture
@@ -46,3 +57,47 @@ def create_practice(factory, create_http):
         return api, ids
 
     return create
+
+
+@pytest.fixture
+async def practice(create_practice, factory, clock, monkeypatch):
+    """A signed-in client, and the ids, slug and tokens that let every operation find a record."""
+    monkeypatch.setattr(passwords, "_hasher", PasswordHasher.from_parameters(CHEAPEST))
+    api, ids = await create_practice()
+    [practitioner] = await factory.fetch_all(select(Practitioner))
+    await factory.create_hours(practitioner, weekdays=range(1, 7))
+    appointment = await factory.create_appointment(practitioner, starts_at="2027-03-11T09:00Z")
+    token = practitioner.calendar_feed_token = appointment.cancel_token
+    await factory.save(practitioner)
+    await factory.save(
+        PasswordResetToken(
+            token_hash=hash_token(token),
+            account_id=practitioner.id,
+            expires_at=clock() + timedelta(hours=1),
+        )
+    )
+    tokens = await api.post("/auth/login", json={"email": practitioner.email, "password": PASSWORD})
+    return api, {
+        **ids,
+        "service": ids["service_id"],
+        "slug": practitioner.slug,
+        "token": token,
+        "refresh_token": tokens.json()["refresh_token"],
+    }
+
+
+@pytest.fixture
+def send_and_roll_back(app, practice, session_factory):
+    """An async function that undoes its request's writes, so that each one meets the same data."""
+    api, _ = practice
+
+    async def send(method, url, **options):
+        async with app.state.engine.connect() as connection:
+            await connection.begin()
+            app.state.session_factory = async_sessionmaker(
+                connection, expire_on_commit=False, join_transaction_mode="create_savepoint"
+            )
+            return await api.request(method, url, **options)
+
+    yield send
+    app.state.session_factory = session_factory

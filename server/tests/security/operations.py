@@ -16,6 +16,7 @@ SAMPLE_VALUES = {
     "amount_cents": 1000,
     "availability": [],
     "colour": "#2F7D6B",
+    "consent": True,
     "count": 2,
     "currency": "EUR",
     "current_password": PASSWORD,
@@ -28,6 +29,7 @@ SAMPLE_VALUES = {
     "first_name": "Léa",
     "interval_weeks": 1,
     "language": "en",
+    "last_name": "Martin",
     "method": "cash",
     "name": "Consultation",
     "password": PASSWORD,
@@ -38,6 +40,7 @@ SAMPLE_VALUES = {
     "start_time": "09:00",
     "starts_at": "2027-04-01T08:00:00Z",
     "timezone": "Europe/Paris",
+    "weekday": 0,
 }
 SAMPLE_RANGES = {
     "date": {"from": "2027-03-01", "to": "2027-03-31"},
@@ -54,6 +57,7 @@ CREATED_ID_NAMES = {
     "/onboarding": "service_id",
     "/payments": "payment_id",
     "/payments/{payment_id}/receipt/email": "email_id",
+    "/public/{slug}/book": "appointment_id",
     "/series": "series_id",
     "/series/{series_id}/extension": "extension_id",
     "/services": "service_id",
@@ -103,6 +107,10 @@ class Operation:
         return content.get("application/json", {}).get("schema", {})
 
     @property
+    def has_inputs(self):
+        return bool(self.parameters or self.body_schema)
+
+    @property
     def id_fields(self):
         schemas = [(item["name"], item["schema"]) for item in self.parameters]
         return [
@@ -115,8 +123,8 @@ class Operation:
         """Return the key of `field` in the ids of a practice."""
         return CREATED_ID_NAMES[self.path] if field == "id" else field.removesuffix("s")
 
-    async def send_request(self, http, own_ids, replaced_ids):
-        """Send a valid request that uses `own_ids`, except for the fields of `replaced_ids`."""
+    def build_inputs(self, own_ids, replaced_ids):
+        """Return a valid path, query and body that use `own_ids`, except for `replaced_ids`."""
 
         def build_value(name, schema):
             schema = resolve_schema(schema)
@@ -131,8 +139,8 @@ class Operation:
                     for key, child in schema["properties"].items()
                     if key in required or (key != "expected" and list_id_fields(key, child))
                 }
-            if schema.get("format") != "uuid":
-                return SAMPLE_RANGES[schema.get("format")][name]
+            if schema.get("format") in SAMPLE_RANGES:
+                return SAMPLE_RANGES[schema["format"]][name]
             own_id = str(uuid4()) if name == "id" else own_ids[self.get_id_name(name)]
             return replaced_ids.get(name, own_id)
 
@@ -143,12 +151,16 @@ class Operation:
                 if item["in"] == location and (item["required"] or item["name"] in self.id_fields)
             }
 
-        return await http.request(
-            self.method,
-            self.path.format(**build_parameters("path")),
-            params=build_parameters("query"),
-            json=build_value("body", self.body_schema) if self.body_schema else None,
-        )
+        return {
+            "path": build_parameters("path"),
+            "query": build_parameters("query"),
+            "body": build_value("body", self.body_schema) if self.body_schema else None,
+        }
+
+    async def send_request(self, http, own_ids, replaced_ids):
+        inputs = self.build_inputs(own_ids, replaced_ids)
+        url = self.path.format(**inputs["path"])
+        return await http.request(self.method, url, params=inputs["query"], json=inputs["body"])
 
 
 OPERATIONS = [
