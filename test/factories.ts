@@ -123,6 +123,7 @@ export function buildAppointment({
     reminder_enabled: true,
     reminder_sent_at: null,
     email_failed: false,
+    has_late_fee: false,
     unseen_change: null,
     created_at: CREATED_AT,
     updated_at: CREATED_AT,

@@ -58,6 +58,7 @@ export const provisionalRecordBuilders: RecordBuilders = {
       reminder_enabled: options.notify_client ?? true,
       reminder_sent_at: null,
       email_failed: false,
+      has_late_fee: false,
       unseen_change: null,
       paid_cents: 0,
       price_cents: service.price_cents,

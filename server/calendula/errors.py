@@ -25,6 +25,7 @@ class ErrorCode(StrEnum):
     ONBOARDING_REQUIRED = auto()
     SLUG_TAKEN = auto()
 
+    APPOINTMENT_HAS_PAYMENTS = auto()
     EDIT_CONFLICT = auto()
     INVALID_TRANSITION = auto()
     OVERLAP = auto()

@@ -1,7 +1,7 @@
 from http import HTTPStatus
 
 from fastapi import APIRouter
-from sqlalchemy import update
+from sqlalchemy import case, update
 
 from calendula.appointments.models import Appointment
 from calendula.appointments.queries import APPOINTMENTS_QUERY, fetch_appointments
@@ -35,13 +35,19 @@ async def mark_activity_seen(
 ) -> None:
     # Prevents a deadlock with a series edit, which locks the same rows in another order.
     await lock_schedule(session, practitioner.id)
+    # A request that was queued offline must not hide a change that the client has made since.
+    unseen_change = (
+        case((Appointment.updated_at > body.seen_until, Appointment.unseen_change))
+        if body.seen_until
+        else None
+    )
     updated_ids = await session.scalars(
         update(Appointment)
         .where(
             Appointment.practitioner_id == practitioner.id,
             Appointment.id.in_(body.appointment_ids),
         )
-        .values(unseen_change=None)
+        .values(unseen_change=unseen_change)
         .returning(Appointment.id)
     )
     if set(updated_ids) != set(body.appointment_ids):

@@ -19,6 +19,7 @@ from calendula.appointments.transitions import (
 )
 from calendula.availability.intervals import Interval
 from calendula.clients.models import Client
+from calendula.errors import FieldCode, InvalidFieldsError
 from calendula.events.publishing import publish_data_change
 from calendula.events.schemas import Resource
 from calendula.notifications.appointment_emails import queue_client_email
@@ -56,6 +57,7 @@ async def edit_appointment(
     edited = await _apply_time_and_status(
         session, practitioner, appointment, interval, status, body.get("scope"), now
     )
+    _apply_late_fee(appointment, body, changes)
     appointment.updated_at = now
 
     takes_new_time = interval != previous_interval or not was_occupying
@@ -123,6 +125,18 @@ def _apply_details(
         # Services are priced in the practitioner's current currency.
         if "price_cents" not in body and appointment.currency == context.practitioner.currency:
             appointment.price_cents = context.service.price_cents
+
+
+def _apply_late_fee(
+    appointment: Appointment, body: AppointmentUpdate, changes: Mapping[str, Any]
+) -> None:
+    if appointment.status != AppointmentStatus.CANCELLED:
+        if body.get("has_late_fee"):
+            raise InvalidFieldsError({"has_late_fee": FieldCode.INVALID})
+    elif "has_late_fee" in body:
+        appointment.has_late_fee = body["has_late_fee"]
+    elif "price_cents" in changes:
+        appointment.has_late_fee = appointment.price_cents > 0
 
 
 async def _apply_time_and_status(

@@ -2,7 +2,7 @@ from datetime import datetime, timedelta
 from enum import StrEnum, auto
 from uuid import UUID
 
-from sqlalchemy import BigInteger, CheckConstraint, Index, String, UniqueConstraint, text
+from sqlalchemy import BigInteger, CheckConstraint, Index, String, UniqueConstraint, false, text
 from sqlalchemy.orm import Mapped, mapped_column
 
 from calendula.availability.intervals import Interval
@@ -53,13 +53,22 @@ class Appointment(OwnedRecord):
             None,
             "client_id",
             "starts_at",
-            postgresql_include=["status", "price_cents", "paid_cents", "currency", "service_id"],
+            postgresql_include=[
+                "status",
+                "price_cents",
+                "paid_cents",
+                "has_late_fee",
+                "currency",
+                "service_id",
+            ],
         ),
         Index(
             "appointments_unpaid_idx",
             "practitioner_id",
             "starts_at",
-            postgresql_where=text("paid_cents < price_cents AND status <> 'cancelled'"),
+            postgresql_where=text(
+                "paid_cents < price_cents AND (status <> 'cancelled' OR has_late_fee)"
+            ),
         ),
         Index(None, "service_id"),
         Index(None, "series_id", postgresql_where=text("series_id IS NOT NULL")),
@@ -91,6 +100,8 @@ class Appointment(OwnedRecord):
     price_cents: Mapped[int]
     # The sum of the approved payments, which `payments.models.update_paid_cents` maintains.
     paid_cents: Mapped[int] = mapped_column(BigInteger, default=0)
+    # Whether a cancelled appointment's price is owed.
+    has_late_fee: Mapped[bool] = mapped_column(default=False, server_default=false())
     currency: Mapped[str] = mapped_column(String(3))
     booked_name: Mapped[str | None]
     booked_phone: Mapped[str | None]

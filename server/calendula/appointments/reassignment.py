@@ -9,6 +9,7 @@ from calendula.appointments.models import Appointment
 from calendula.clients.models import Client
 from calendula.events.publishing import publish_data_change
 from calendula.events.schemas import Resource
+from calendula.notifications.outbox import drop_appointment_emails
 from calendula.notifications.reminders import reset_reminder
 from calendula.payments.recording import reassign_payments
 from calendula.tokens import generate_token
@@ -30,6 +31,7 @@ async def reassign_appointment(
         appointment.language = None
         appointment.email_failed = False
         reset_reminder(appointment, now)
+        await drop_appointment_emails(session, appointment.id)
     await reassign_payments(session, appointment)
     await publish_data_change(session, client.practitioner_id, Resource.PAYMENTS)
     await publish_data_change(session, client.practitioner_id, Resource.CLIENTS, previous_client.id)

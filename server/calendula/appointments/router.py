@@ -10,6 +10,7 @@ from calendula.appointments.creation import (
     resolve_interval,
     save_appointments,
 )
+from calendula.appointments.deletion import remove_appointment
 from calendula.appointments.editing import edit_appointment
 from calendula.appointments.models import Appointment
 from calendula.appointments.queries import APPOINTMENTS_QUERY, fetch_appointment, fetch_appointments
@@ -20,20 +21,27 @@ from calendula.dependencies import DatabaseSession, Now
 from calendula.locks import lock_schedule
 from calendula.records import find_replayed_record, get_owned_record
 
+MAX_UNFILTERED_COUNT = 1000
+
 router = APIRouter(tags=["appointments"])
 router.include_router(agenda_router.router)
 router.include_router(activity_router.router)
 
 
 @router.get("/appointments")
-async def list_client_appointments(
-    client_id: UUID, session: DatabaseSession, practitioner: CurrentPractitioner
+async def list_appointments(
+    session: DatabaseSession, practitioner: CurrentPractitioner, client_id: UUID | None = None
 ) -> list[AppointmentResponse]:
-    """A client's whole history, newest first, cancelled appointments included."""
-    await get_owned_record(session, Client, practitioner.id, client_id)
-    query = APPOINTMENTS_QUERY.where(Appointment.client_id == client_id).order_by(
-        Appointment.starts_at.desc(), Appointment.id
-    )
+    """Newest first, cancelled ones included: a client's whole history, or the latest 1,000.
+
+    `GET /agenda` lists any period.
+    """
+    query = APPOINTMENTS_QUERY.order_by(Appointment.starts_at.desc(), Appointment.id)
+    if client_id is None:
+        query = query.limit(MAX_UNFILTERED_COUNT)
+    else:
+        await get_owned_record(session, Client, practitioner.id, client_id)
+        query = query.where(Appointment.client_id == client_id)
     return await fetch_appointments(session, practitioner, query)
 
 
@@ -81,3 +89,19 @@ async def update_appointment(
     )
     await edit_appointment(session, practitioner, appointment, body, now)
     return await fetch_appointment(session, practitioner, appointment_id)
+
+
+@router.delete("/appointments/{appointment_id}", status_code=HTTPStatus.NO_CONTENT)
+async def delete_appointment(
+    appointment_id: UUID,
+    session: DatabaseSession,
+    practitioner: CurrentPractitioner,
+    now: Now,
+    notify_client: bool = True,
+) -> None:
+    """Unlike a cancellation, it leaves no record. 409 `appointment_has_payments`."""
+    await lock_schedule(session, practitioner.id)
+    appointment = await get_owned_record(
+        session, Appointment, practitioner.id, appointment_id, for_update=True
+    )
+    await remove_appointment(session, practitioner, appointment, now, notify_client=notify_client)

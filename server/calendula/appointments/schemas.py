@@ -50,6 +50,7 @@ class AppointmentFields(TypedDict, total=False):
     notes: OptionalNotes
     cancel_reason: CancelReason
     price_cents: Cents
+    has_late_fee: bool
     reminder_enabled: bool
 
 
@@ -62,6 +63,7 @@ class AppointmentUpdate(AppointmentFields, total=False):
 
     A new `service_id` brings its duration and price unless `ends_at` and `price_cents` are sent.
     `booked_name: null` and a new `client_id` both clear the booked name and phone.
+    A cancelled appointment's price is due only with `has_late_fee`, which a new price turns on.
     `scope` applies a move or a cancellation to the later booked occurrences of a series.
     """
 
@@ -87,6 +89,7 @@ class AppointmentResponse(ResponseSchema):
     cancel_reason: str | None
     price_cents: int
     paid_cents: int
+    has_late_fee: bool
     currency: str
     booked_name: str | None
     booked_phone: str | None
@@ -109,3 +112,6 @@ class AgendaResponse(ResponseSchema):
 
 class ActivitySeen(BaseModel):
     appointment_ids: Annotated[list[UUID], Field(max_length=MAX_ACTIVITY_COUNT)]
+    seen_until: Instant | None = Field(
+        default=None, description="An appointment with a later `updated_at` stays unseen."
+    )

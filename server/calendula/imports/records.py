@@ -49,6 +49,8 @@ class ImportProblem(StrEnum):
     INVALID_NAME = "invalid_name"
     INVALID_EMAIL = "invalid_email"
     INVALID_PHONE = "invalid_phone"
+    EXTRA_EMAIL = "extra_email"
+    EXTRA_PHONE = "extra_phone"
     INVALID_BIRTH_DATE = "invalid_birth_date"
     AMBIGUOUS_BIRTH_DATE = "ambiguous_birth_date"
     BIRTH_DATE_WITHOUT_YEAR = "birth_date_without_year"

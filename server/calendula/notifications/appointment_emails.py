@@ -56,7 +56,7 @@ def queue_client_email(
         content,
         account_id=practitioner.id,
         client_id=client.id,
-        appointment_id=upcoming[0].id,
+        appointment_ids=[appointment.id for appointment in upcoming],
         now=now,
     )
 

@@ -13,6 +13,7 @@ from calendula.config import Settings
 from calendula.database import SessionFactory
 from calendula.events.publishing import publish_data_change
 from calendula.events.schemas import Resource
+from calendula.locks import lock_schedule
 from calendula.notifications.messages import build_message
 from calendula.notifications.models import EmailKind, EmailStatus, OutboxEmail
 from calendula.notifications.reminders import is_reminder_current
@@ -104,20 +105,25 @@ def _finish_email(email: OutboxEmail, status: EmailStatus) -> None:
 
 
 async def _record_outcome(session: AsyncSession, email: OutboxEmail, now: datetime) -> None:
-    """Show on the appointment whether its latest email failed, and when its reminder was sent."""
-    if email.appointment_id is None or email.status not in (EmailStatus.SENT, EmailStatus.FAILED):
+    """Show on each appointment whether its latest email failed, and when its reminder was sent."""
+    if not email.appointment_ids or email.status not in (EmailStatus.SENT, EmailStatus.FAILED):
         return
-    appointment = await session.get(
-        Appointment, email.appointment_id, with_for_update={"key_share": True}
+    # Prevents a deadlock with a series edit, which locks the same rows in another order.
+    await lock_schedule(session, email.account_id)
+    appointments = await session.scalars(
+        select(Appointment)
+        .where(Appointment.id.in_(email.appointment_ids))
+        .with_for_update(key_share=True)
     )
-    if appointment is None:
-        return
-    appointment.email_failed = email.status == EmailStatus.FAILED
     is_sent_reminder = email.kind == EmailKind.REMINDER and email.status == EmailStatus.SENT
-    if is_sent_reminder and appointment.reminder_queued_at == email.created_at:
-        appointment.reminder_sent_at = now
-    if session.is_modified(appointment):
-        await publish_data_change(session, email.account_id, Resource.APPOINTMENTS, appointment.id)
+    for appointment in appointments:
+        appointment.email_failed = email.status == EmailStatus.FAILED
+        if is_sent_reminder and appointment.reminder_queued_at == email.created_at:
+            appointment.reminder_sent_at = now
+        if session.is_modified(appointment):
+            await publish_data_change(
+                session, email.account_id, Resource.APPOINTMENTS, appointment.id
+            )
 
 
 async def purge_finished_emails(session_factory: SessionFactory, now: datetime) -> None:

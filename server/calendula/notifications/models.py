@@ -2,7 +2,7 @@ from datetime import datetime
 from enum import StrEnum, auto
 from uuid import UUID, uuid4
 
-from sqlalchemy import BigInteger, ForeignKey, Identity, Index, text
+from sqlalchemy import ARRAY, BigInteger, ForeignKey, Identity, Index, Uuid, text
 from sqlalchemy.orm import Mapped, mapped_column
 
 from calendula.database import Base, OwnedRecord
@@ -41,7 +41,7 @@ class OutboxEmail(Base):
         ForeignKey("accounts.id", ondelete="CASCADE"), index=True
     )
     client_id: Mapped[UUID | None] = mapped_column(index=True)
-    appointment_id: Mapped[UUID | None]
+    appointment_ids: Mapped[list[UUID]] = mapped_column(ARRAY(Uuid))
     kind: Mapped[EmailKind]
     status: Mapped[EmailStatus] = mapped_column(default=EmailStatus.QUEUED)
     content: Mapped[str | None] = mapped_column(EncryptedText)

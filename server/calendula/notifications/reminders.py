@@ -70,6 +70,7 @@ async def queue_due_reminders(session_factory: SessionFactory, now: datetime) ->
 async def is_reminder_current(session: AsyncSession, email: OutboxEmail, now: datetime) -> bool:
     """Return false if the appointment was moved, cancelled, muted or started since the queueing."""
     query = _select_due_reminders(now).where(
-        Appointment.id == email.appointment_id, Appointment.reminder_queued_at == email.created_at
+        Appointment.id.in_(email.appointment_ids),
+        Appointment.reminder_queued_at == email.created_at,
     )
     return bool(await session.scalar(select(query.exists())))

@@ -3,7 +3,7 @@
 from datetime import datetime
 from enum import StrEnum, auto
 
-from sqlalchemy import ColumnElement, and_, literal_column
+from sqlalchemy import ColumnElement, and_, literal_column, or_
 
 from calendula.appointments.models import Appointment, AppointmentStatus
 
@@ -25,11 +25,14 @@ def get_payment_state(paid_cents: int, price_cents: int) -> PaymentState:
 def build_is_due_condition(now: datetime | ColumnElement[datetime]) -> ColumnElement[bool]:
     """Match the appointments that have started and are not fully paid.
 
-    A cancelled appointment keeps its price without owing it, so it never matches.
+    A cancelled appointment keeps its price, which is owed only as a late fee.
     """
     return and_(
         Appointment.starts_at <= now,
         # Without parameters, a prepared statement can use `appointments_unpaid_idx`.
-        Appointment.status != literal_column(f"'{AppointmentStatus.CANCELLED}'"),
+        or_(
+            Appointment.status != literal_column(f"'{AppointmentStatus.CANCELLED}'"),
+            Appointment.has_late_fee,
+        ),
         Appointment.paid_cents < Appointment.price_cents,
     )

@@ -73,6 +73,6 @@ async def email_receipt(
         email_id=body.id,
         account_id=practitioner.id,
         client_id=receipt.client_id,
-        appointment_id=payment.appointment_id,
+        appointment_ids=[payment.appointment_id] if payment.appointment_id else [],
         now=now,
     )

@@ -27,19 +27,22 @@ async def record_payment(
     session: AsyncSession, practitioner: Practitioner, body: PaymentCreate, now: datetime
 ) -> Payment:
     _validate_method_fields(body, ZoneInfo(practitioner.timezone), now)
+    is_card = body.method == PaymentMethod.CARD_PRESENT
+    status = body.status or (PaymentStatus.PENDING if is_card else PaymentStatus.APPROVED)
     appointment = None
     if body.appointment_id:
         appointment = await get_owned_record(
             session, Appointment, practitioner.id, body.appointment_id
         )
-        await _refuse_while_pending(session, appointment)
-    is_card = body.method == PaymentMethod.CARD_PRESENT
+        # A second charge could double the first. Money already received is always recorded.
+        if status == PaymentStatus.PENDING:
+            await _refuse_while_pending(session, appointment)
     payment = Payment(
         **body.model_dump(exclude={"status", "paid_at"}),
         practitioner_id=practitioner.id,
         client_id=appointment.client_id if appointment else None,
         currency=appointment.currency if appointment else practitioner.currency,
-        status=body.status or (PaymentStatus.PENDING if is_card else PaymentStatus.APPROVED),
+        status=status,
         paid_at=body.paid_at or now,
         created_at=now,
     )

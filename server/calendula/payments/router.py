@@ -59,7 +59,7 @@ async def list_payments(
 async def create_payment(
     body: PaymentCreate, session: DatabaseSession, practitioner: CurrentPractitioner, now: Now
 ) -> PaymentResponse:
-    """409 `payment_pending` while another payment of the appointment is `pending`."""
+    """409 `payment_pending` for a second `pending` payment of one appointment."""
     await lock_schedule(session, practitioner.id)
     payment = await find_replayed_record(session, Payment, practitioner.id, body.id)
     if payment is None:

@@ -66,6 +66,19 @@ async def test_invalid_range_is_refused(api, range_end, expected_code):
     assert read_field_errors(response) == {"to": expected_code}
 
 
+async def test_list_without_a_client_has_every_client(
+    api, factory, practitioner, create_appointment
+):
+    earlier = await create_appointment()
+    later = await create_appointment(
+        "2027-03-09T09:00Z", client=await factory.create_client(practitioner)
+    )
+
+    listed = read_json(await api.get("/appointments"))
+
+    assert [item["id"] for item in listed] == list_ids([later, earlier])
+
+
 async def test_client_history_is_newest_first(api, create_appointment, client):
     older = await create_appointment("2025-01-06T09:00Z")
     newer = await create_appointment(status=AppointmentStatus.CANCELLED)
@@ -103,6 +116,18 @@ async def test_marking_seen_clears_only_the_named_changes(api, create_appointmen
 
     assert statuses == [204, 204]
     assert [item["id"] for item in read_json(await api.get("/activity"))] == list_ids([unseen])
+
+
+async def test_delayed_marking_keeps_a_later_change_unseen(api, http, clock, create_appointment):
+    seen, changed = [await create_appointment(unseen_change=UnseenChange.BOOKED) for _ in range(2)]
+    body = {"appointment_ids": list_ids([seen, changed]), "seen_until": clock().isoformat()}
+    clock.advance(hours=1)
+    await http.post(f"/cancel/{changed.cancel_token}")
+
+    await api.post("/activity/seen", json=body)
+
+    [item] = read_json(await api.get("/activity"))
+    assert (item["id"], item["unseen_change"]) == (str(changed.id), "cancelled")
 
 
 async def test_marking_another_practitioners_change_is_not_found(api, factory):

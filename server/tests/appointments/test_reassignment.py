@@ -25,6 +25,16 @@ async def test_new_client_gets_a_confirmation(
     assert (email.topic, email.recipient) == ("booked", "hugo@example.com")
 
 
+async def test_notice_queued_for_the_previous_client_is_dropped(
+    appointment, patch_appointment, other_client, read_queued_emails
+):
+    await patch_appointment(appointment, starts_at="2027-03-09T09:00:00Z")
+
+    await patch_appointment(appointment, client_id=str(other_client.id))
+
+    assert [email.recipient for email in await read_queued_emails()] == ["hugo@example.com"]
+
+
 async def test_payments_follow_the_appointment(
     appointment, patch_appointment, other_client, factory
 ):

@@ -117,6 +117,18 @@ async def test_permanent_refusal_shows_on_the_appointment(
     ]
 
 
+async def test_refused_series_email_shows_on_each_appointment(
+    factory, practitioner, client, queue_appointment_email, deliver_emails, smtp_catcher
+):
+    occurrences = [await factory.create_appointment(practitioner, client=client) for _ in range(2)]
+    await queue_appointment_email(*occurrences)
+    smtp_catcher.replies["RCPT"] = "550 No such user"
+
+    await deliver_emails()
+
+    assert [(await factory.reload(item)).email_failed for item in occurrences] == [True, True]
+
+
 async def test_later_delivery_clears_the_failure(
     factory, appointment, outbox_email, deliver_emails
 ):

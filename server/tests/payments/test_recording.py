@@ -141,14 +141,20 @@ async def test_double_tap_starts_one_card_payment(post_payment):
     assert sorted(response.status_code for response in responses) == [201, 409]
 
 
-async def test_pending_payment_must_be_resolved_before_another(
+async def test_cash_is_recorded_while_a_card_is_pending(create_payment, post_payment):
+    await create_payment(method="card_present")
+
+    assert (await post_payment(method="cash")).status_code == 201
+
+
+async def test_pending_payment_must_be_resolved_before_another_charge(
     create_payment, post_payment, patch_payment
 ):
     pending = await create_payment(method="card_present")
 
-    refused = await post_payment()
+    refused = await post_payment(method="card_present")
     await patch_payment(pending, status="cancelled")
-    accepted = await post_payment()
+    accepted = await post_payment(method="card_present")
 
     assert (refused.status_code, refused.json()["code"]) == (409, "payment_pending")
     assert accepted.status_code == 201
