@@ -5,6 +5,8 @@ import re
 import phonenumbers
 
 MAX_TEXT_LENGTH = 1000
+# Zero-width and direction marks, which come along when an address is copied from a page or a phone.
+INVISIBLE_CHARACTER = re.compile(r"[\u200b\u200e\u200f\u202a-\u202e\u2060\ufeff]")
 EMAIL_SEPARATOR = re.compile(r":::|[\s,;|/]")
 ENCLOSED_EMAIL = re.compile(r"<([^<>]+)>|mailto:(\S+)", re.IGNORECASE)
 TRAILING_REMARK = re.compile(r"\s*\([^()]*\)$")
@@ -20,7 +22,7 @@ MIN_PAIR_LENGTH = 18
 
 def find_email_candidates(text: str) -> list[str]:
     """Return the parts of `text` that are meant as email addresses."""
-    text = text[:MAX_TEXT_LENGTH]
+    text = INVISIBLE_CHARACTER.sub("", text[:MAX_TEXT_LENGTH])
     if enclosed_matches := ENCLOSED_EMAIL.findall(text):
         return [bracketed or linked for bracketed, linked in enclosed_matches]
     if text.count("@") > 1:
@@ -51,33 +53,38 @@ def parse_numeric_cell(digits: str, country: str | None) -> phonenumbers.PhoneNu
     return number or parse_number(digits, country)
 
 
-def split_digit_run(digits: str) -> list[str]:
-    """Return the readings of `digits`, which may be one number or several."""
+def parse_digit_run(digits: str, country: str | None) -> list[phonenumbers.PhoneNumber]:
+    """Return the numbers of `digits`, which may be one number or several."""
     # A slash separates two numbers, or an area code from the rest, so the whole comes first.
-    candidates = [digits, *PHONE_SEPARATOR.split(digits)]
+    readings = [[digits], PHONE_SEPARATOR.split(digits)]
     groups = digits.split()
     if len(groups) % 2 == 0 and len("".join(groups)) >= MIN_PAIR_LENGTH:
-        candidates.append(" ".join(groups[: len(groups) // 2]))
-    return candidates
+        middle_index = len(groups) // 2
+        readings.append([" ".join(groups[:middle_index]), " ".join(groups[middle_index:])])
+    for parts in readings:
+        if numbers := [number for part in parts if (number := parse_number(part, country))]:
+            return numbers
+    return []
 
 
-def find_first_number(text: str, country: str | None) -> phonenumbers.PhoneNumber | None:
+def find_numbers(text: str, country: str | None) -> list[phonenumbers.PhoneNumber]:
     if SCIENTIFIC_NOTATION.fullmatch(text):
-        return None
+        return []
     if match := SPREADSHEET_DECIMALS.fullmatch(text):
         text = match[1]
     if text.isdecimal() and not text.startswith("0"):
-        return parse_numeric_cell(text, country)
-    for digits in PHONE_DIGITS.findall(text):
-        for candidate in split_digit_run(digits):
-            if number := parse_number(candidate, country):
-                return number
-    return None
+        number = parse_numeric_cell(text, country)
+        return [number] if number else []
+    return [
+        number
+        for digits in PHONE_DIGITS.findall(text)
+        for number in parse_digit_run(digits, country)
+    ]
 
 
-def parse_phone(text: str, country: str | None) -> str | None:
-    """Return the first phone number of `text` in E.164 form. National numbers use `country`."""
-    number = find_first_number(text[:MAX_TEXT_LENGTH], country)
-    if number is None:
-        return None
-    return phonenumbers.format_number(number, phonenumbers.PhoneNumberFormat.E164)
+def parse_phones(text: str, country: str | None) -> list[str]:
+    """Return the phone numbers of `text` in E.164 form. National numbers use `country`."""
+    return [
+        phonenumbers.format_number(number, phonenumbers.PhoneNumberFormat.E164)
+        for number in find_numbers(text[:MAX_TEXT_LENGTH], country)
+    ]

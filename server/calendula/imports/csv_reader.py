@@ -88,8 +88,11 @@ def count_filled_columns(row: CsvRow) -> int:
 def map_columns(headers: Sequence[str], fields: Sequence[ImportField]) -> list[MappedColumn]:
     """Return the columns that feed a field, with mobile phones before the others."""
     terms = [reduce_header(header) for header in headers]
+    label_indexes = {
+        index + 1: index for index, term in enumerate(terms) if term in PHONE_LABEL_TERMS
+    }
     columns = [
-        MappedColumn(index, field, index - 1 if terms[index - 1] in PHONE_LABEL_TERMS else None)
+        MappedColumn(index, field, label_indexes.get(index) if field is ImportField.PHONE else None)
         for index, field in enumerate(fields)
         if field is not ImportField.IGNORED
     ]
@@ -141,6 +144,10 @@ def build_headers(header_row: CsvRow | None, rows: Sequence[CsvRow]) -> list[str
 def read_csv(text: str, field_overrides: Sequence[ImportField]) -> SourceFile:
     """Read `text`. `field_overrides[i]`, where given, replaces the field detected for column i."""
     lines = io.StringIO(text, newline="").readlines()
+    # Files that were joined end to end repeat their byte order mark before the header.
+    if lines:
+        marked_header = f"\ufeff{lines[0]}"
+        lines = [lines[0] if line == marked_header else line for line in lines]
     layout = detect_layout(lines)
     rows = read_data_rows(lines, layout)
     headers = build_headers(layout.header_row, rows)

@@ -2,18 +2,19 @@
 
 import re
 import unicodedata
-from collections.abc import Callable
+from collections.abc import Callable, Iterable
 from dataclasses import dataclass, field
 from datetime import date
 from functools import partial
-from typing import Any, TypeVar
+from itertools import chain
+from typing import Annotated, Any, TypeVar
 
-from pydantic import TypeAdapter, ValidationError
+from pydantic import Field, TypeAdapter, ValidationError
 
 from calendula.clients.schemas import FirstName, LastName
 from calendula.fields import MIN_YEAR, Email, Instant, Notes, Phone, ReminderLeadHours
 from calendula.imports.birth_dates import DateOrder, parse_birth_date
-from calendula.imports.contact_details import find_email_candidates, parse_phone
+from calendula.imports.contact_details import find_email_candidates, parse_phones
 from calendula.imports.duplicates import ClientIdentity
 from calendula.imports.full_names import split_full_name
 from calendula.imports.records import (
@@ -34,7 +35,7 @@ LINE_BREAK = re.compile(r"\r\n?")
 
 NAME_ADAPTER = TypeAdapter[tuple[str, str]](tuple[FirstName, LastName])
 EMAIL_ADAPTER = TypeAdapter[str](Email)
-PHONE_ADAPTER = TypeAdapter[str](Phone)
+PHONES_ADAPTER = TypeAdapter[list[str]](Annotated[list[Phone], Field(min_length=1)])
 NOTES_ADAPTER = TypeAdapter[str](Notes)
 SETTING_ADAPTERS: dict[ImportField, TypeAdapter[Any]] = {
     ImportField.ARCHIVED: TypeAdapter(bool),
@@ -85,17 +86,27 @@ class RecordParser:
             ImportRowProblem(code=code, value=text and text[:PROBLEM_VALUE_LENGTH])
         )
 
-    def parse_first(self, texts: list[str], parse: Callable[[str], ValueT]) -> ValueT | None:
-        """Return the first readable value of `texts`. Report the first fault if there is none."""
-        faults = []
+    def parse_all(self, texts: list[str], parse: Callable[[str], ValueT]) -> list[ValueT]:
+        """Return the readable values of `texts`. Report the first fault if there is none."""
+        values, faults = [], []
         for text in texts:
             try:
-                return parse(text)
+                values.append(parse(text))
             except UnreadableValueError as error:
                 faults.append((error.problem, text))
-        if faults:
+        if faults and not values:
             self.report_problem(*faults[0])
-        return None
+        return values
+
+    def parse_first(self, texts: list[str], parse: Callable[[str], ValueT]) -> ValueT | None:
+        return next(iter(self.parse_all(texts, parse)), None)
+
+    def keep_first(self, values: Iterable[str], problem: ImportProblem) -> str | None:
+        """Return the first of `values`, and report each different one as `problem`."""
+        distinct_values = list(dict.fromkeys(values))
+        for value in distinct_values[1:]:
+            self.report_problem(problem, value)
+        return next(iter(distinct_values), None)
 
     def get_filled_values(self, import_field: ImportField) -> list[str]:
         texts = self.record.get_values(import_field)
@@ -134,17 +145,23 @@ class RecordParser:
 
     def parse_email(self) -> str | None:
         texts = self.get_filled_values(ImportField.EMAIL)
-        return self.parse_first(
+        emails = self.parse_all(
             [candidate for text in texts for candidate in find_email_candidates(text)],
             partial(validate_value, EMAIL_ADAPTER, ImportProblem.INVALID_EMAIL),
         )
+        return self.keep_first(emails, ImportProblem.EXTRA_EMAIL)
 
-    def parse_phone_text(self, text: str) -> str:
+    def parse_phone_text(self, text: str) -> list[str]:
         is_stored_number = (
             self.context.is_own_export and text.startswith("+") and text[1:].isdigit()
         )
-        phone = text if is_stored_number else parse_phone(text, self.context.country)
-        return validate_value(PHONE_ADAPTER, ImportProblem.INVALID_PHONE, phone)
+        phones = [text] if is_stored_number else parse_phones(text, self.context.country)
+        return validate_value(PHONES_ADAPTER, ImportProblem.INVALID_PHONE, phones)
+
+    def parse_phone(self) -> str | None:
+        texts = self.get_filled_values(ImportField.PHONE)
+        phones = chain.from_iterable(self.parse_all(texts, self.parse_phone_text))
+        return self.keep_first(phones, ImportProblem.EXTRA_PHONE)
 
     def parse_birth_date_text(self, text: str) -> date:
         birth_date = parse_birth_date(text, self.context.date_order, self.context.today)
@@ -173,9 +190,7 @@ class RecordParser:
         identity = ClientIdentity(
             *self.parse_name(),
             email=self.parse_email(),
-            phone=self.parse_first(
-                self.get_filled_values(ImportField.PHONE), self.parse_phone_text
-            ),
+            phone=self.parse_phone(),
             birth_date=self.parse_first(
                 self.get_filled_values(ImportField.BIRTH_DATE), self.parse_birth_date_text
             ),

@@ -61,6 +61,41 @@ def test_national_phone_is_not_guessed_without_a_country(read_cell):
     assert read_cell("Phone", "06 39 98 00 02", country=None).phone is None
 
 
+@pytest.mark.parametrize("separator", [" ::: ", " / ", " ", "\n"])
+def test_second_phone_of_a_cell_is_reported(read_cell, separator):
+    row = read_cell("Phone", f"06 39 98 00 02{separator}01 99 00 00 01")
+
+    assert [(item.code, item.value) for item in row.problems] == [("extra_phone", "+33199000001")]
+
+
+def test_details_of_second_columns_are_reported(read_rows):
+    [row] = read_rows(
+        "Name,Mobile,Home phone,Email,Email 2\n"
+        "Zoé,0639980002,0199000001,zoe@example.com,z@example.org\n"
+    )
+
+    assert [(item.code, item.value) for item in row.problems] == [
+        ("extra_email", "z@example.org"),
+        ("extra_phone", "+33199000001"),
+    ]
+
+
+def test_repeated_phone_is_not_reported(read_rows):
+    [row] = read_rows("Name,Mobile,Home phone\nZoé,0639980002,+33 6 39 98 00 02\n")
+
+    assert row.problems == []
+
+
+@pytest.mark.parametrize(
+    "content",
+    ["Name,Phone type,Notes\nZoé,Fax,Allergic\n", "Name,Notes,Phone type\nZoé,Allergic,Fax\n"],
+)
+def test_fax_label_hides_no_other_field(read_rows, content):
+    [row] = read_rows(content)
+
+    assert (row.first_name, row.has_notes) == ("Zoé", True)
+
+
 def test_second_column_replaces_an_unreadable_phone(read_rows):
     [row] = read_rows("Name,Mobile,Home phone\nZoé,123,0199000001\n")
 
@@ -71,6 +106,7 @@ def test_second_column_replaces_an_unreadable_phone(read_rows):
     "text",
     [
         " Zoe@Example.com ",
+        "\u200bzoe@example.com\u202c",
         "zoe@example.com;",
         "zoe@example.com (work)",
         "mailto:zoe@example.com",

@@ -116,3 +116,9 @@ def test_columns_show_their_header_and_samples(plan_file):
         ("Prénom", ["Zoé", "Noël"]),
         ("E-mail", ["zoe@example.com"]),
     ]
+
+
+def test_header_of_a_joined_file_with_a_byte_order_mark_is_left_out(read_rows):
+    rows = read_rows("\ufeffNom;Prénom\nBarros;Rita\n\ufeffNom;Prénom\nBarros;Lou\n")
+
+    assert [row.first_name for row in rows] == ["Rita", "Lou"]
