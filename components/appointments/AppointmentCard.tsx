@@ -36,7 +36,7 @@ export function AppointmentCard({ appointment, client }: AppointmentCardProps): 
         <View className="items-end gap-1">
           <StatusBadge status={appointment.status} />
           <PendingBadge recordId={appointment.id} />
-          {appointment.status !== 'cancelled' && (
+          {(appointment.status !== 'cancelled' || appointment.has_late_fee) && (
             <Text variant="secondary" weight="medium" color="muted">
               {formatPrice(appointment.price_cents, appointment.currency)}
             </Text>

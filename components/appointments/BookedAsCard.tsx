@@ -46,7 +46,7 @@ export function BookedAsCard({ appointment, client }: BookedAsCardProps): ReactE
   if (!name && !phone) return null;
 
   const subtitleLines = [
-    name && t('appointments.bookedAs.message', { name: appointment.client_name }),
+    name && t('appointments.bookedAs.message'),
     phone && formatPhoneNumber(phone, country),
   ];
   return (
