@@ -30,14 +30,14 @@ export function BrandHero(): ReactElement {
 
   return (
     <View className="grow justify-end overflow-hidden rounded-sheet bg-primary p-5">
-      <View className="absolute -right-20 -top-20 h-80 w-80 items-center justify-center rounded-full bg-primary-light/30">
+      <View className="absolute -right-[68px] -top-[68px] h-80 w-80 items-center justify-center rounded-full bg-primary-light/30">
         <View className="h-56 w-56 items-center justify-center rounded-full bg-primary-light/50">
           <View className="h-36 w-36 items-center justify-center rounded-full bg-primary-subtle">
             <BrandMark size={100} />
           </View>
         </View>
       </View>
-      <View className="pt-28">
+      <View className="pt-36">
         <Text variant="display">{t('common.appName')}</Text>
         <Text weight="medium" className="max-w-[280px]">
           {t('auth.tagline')}
