@@ -94,7 +94,10 @@ async def test_another_practitioners_id_gets_404(operation, create_practice, fac
     control = await operation.send_request(api, own_ids, {})
 
     assert errors == dict.fromkeys(errors, (404, "not_found"))
-    assert control.is_success or read_error(control) == (409, "service_in_use")
+    assert control.is_success or read_error(control) in {
+        (409, "service_in_use"),
+        (409, "appointment_has_payments"),
+    }
 
 
 async def test_no_read_returns_another_practitioners_record(create_practice):
