@@ -30,6 +30,11 @@ export function getDisplayStatus({ status, receipt_number }: Payment): PaymentDi
   return status === 'cancelled' && receipt_number !== null ? 'void' : status;
 }
 
+/** A cancelled appointment keeps its price, and owes it only as a late fee. */
+export function isPriceOwed({ status, has_late_fee }: Appointment): boolean {
+  return status !== 'cancelled' || has_late_fee;
+}
+
 export function getDueCents({ price_cents, paid_cents }: Appointment): number {
   return Math.max(0, price_cents - paid_cents);
 }

@@ -10,7 +10,7 @@ import { useHasQueuedApproval, useUnconfirmedPayment } from '@/hooks/payments/us
 import { useAdapters } from '@/hooks/useAdapters';
 import { usePracticeFormatter } from '@/hooks/usePracticeFormatter';
 import type { Appointment } from '@/types/models';
-import { getDueCents } from '@/utils/payments';
+import { getDueCents, isPriceOwed } from '@/utils/payments';
 
 /** The footer buttons of an appointment. Renders nothing once it is paid. */
 export function AppointmentPaymentActions({
@@ -36,7 +36,7 @@ export function AppointmentPaymentActions({
     if (unconfirmedPayment) {
       return <Button icon="help-circle" label={t('payments.action.resolve')} {...mainProps} />;
     }
-    if (appointment.status === 'cancelled') {
+    if (!isPriceOwed(appointment)) {
       return <Button variant="plain" label={t('payments.action.chargeFee')} {...mainProps} />;
     }
     if (!cardPayments) {

@@ -9,6 +9,7 @@ import { useIsOffline } from '@/hooks/data/useSyncState';
 import { useHasQueuedApproval, usePayments } from '@/hooks/payments/usePayments';
 import { usePracticeFormatter } from '@/hooks/usePracticeFormatter';
 import type { Appointment } from '@/types/models';
+import { isPriceOwed } from '@/utils/payments';
 
 export function AppointmentPayments({ appointment }: { appointment: Appointment }): ReactElement {
   const { t } = useTranslation();
@@ -17,8 +18,7 @@ export function AppointmentPayments({ appointment }: { appointment: Appointment 
   const hasQueuedApproval = useHasQueuedApproval(appointment.id);
   const isOffline = useIsOffline();
   const excessCents = appointment.paid_cents - appointment.price_cents;
-  // A cancelled appointment keeps its price without owing it.
-  const hasBadge = appointment.status !== 'cancelled' || appointment.paid_cents > 0;
+  const hasBadge = isPriceOwed(appointment) || appointment.paid_cents > 0;
 
   return (
     <Section

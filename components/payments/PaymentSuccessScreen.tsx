@@ -18,6 +18,7 @@ import { useServiceName } from '@/hooks/payments/useServiceName';
 import { usePracticeFormatter } from '@/hooks/usePracticeFormatter';
 import { navigateBack } from '@/services/navigation';
 import type { Appointment, Payment } from '@/types/models';
+import { isPriceOwed } from '@/utils/payments';
 
 interface PaymentSuccessScreenProps {
   appointment: Appointment;
@@ -46,7 +47,7 @@ export function PaymentSuccessScreen({
     const balanceCents = appointment.price_cents - appointment.paid_cents;
     const amount = formatMoney(Math.abs(balanceCents), appointment.currency);
     if (balanceCents < 0) return t('payments.section.overpaid', { amount });
-    if (appointment.status === 'cancelled') return t('payments.missedAppointmentFee');
+    if (!isPriceOwed(appointment)) return t('payments.missedAppointmentFee');
     if (balanceCents > 0) return t('payments.success.remaining', { amount });
     return t('payments.success.fullyPaid');
   }

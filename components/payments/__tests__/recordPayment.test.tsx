@@ -96,3 +96,12 @@ test('a payment for a no-show is named as a fee', async () => {
 
   expect(screen.getByText('Missed appointment fee')).toBeOnTheScreen();
 });
+
+test.each([true, false])('a cancellation is unpaid only with a late fee (%s)', async (hasFee) => {
+  const appointments = [{ ...appointment, status: 'cancelled', has_late_fee: hasFee }];
+  await renderPaymentApp({ data: { appointments } });
+
+  expect(screen.queryAllByText('Unpaid')).toHaveLength(hasFee ? 1 : 0);
+  const name = hasFee ? 'Take payment · €60.00' : 'Charge a cancellation fee';
+  expect(screen.getByRole('button', { name })).toBeEnabled();
+});
