@@ -57,7 +57,12 @@ export function createFormatter(locale: string, timezone: string): Formatter {
       new Intl.DateTimeFormat(locale, { ...DATE_STYLES[style], timeZone: 'UTC' }),
   );
   const getMoneyFormat = memoize(
-    (currency: string) => new Intl.NumberFormat(locale, { style: 'currency', currency }),
+    (currency: string) =>
+      new Intl.NumberFormat(locale, {
+        style: 'currency',
+        currency,
+        maximumFractionDigits: getCurrencyDigits(currency),
+      }),
   );
   const getWholeMoneyFormat = memoize(
     (currency: string) =>

@@ -6,10 +6,15 @@ export type ParsedAmount = { cents: number } | { error: AmountError };
 const UNGROUPED_AMOUNT = /^(\d*)(?:[.,](\d*))?$/;
 const GROUPED_AMOUNT = /^([1-9]\d{0,2}([.,])\d{3}(?:\2\d{3})*)(?:(?!\2)[.,](\d*))?$/;
 
+// ISO 4217, as on the server. `Intl` reports digits that differ between phones and releases.
+const ZERO_DIGIT_CURRENCIES =
+  'BIF CLP DJF GNF ISK JPY KMF KRW PYG RWF UGX VND VUV XAF XOF XPF'.split(' ');
+const THREE_DIGIT_CURRENCIES = 'BHD IQD JOD KWD LYD OMR TND'.split(' ');
+
 /** The number of decimals of `currency`: 2 for EUR, 0 for JPY, 3 for KWD. */
 export function getCurrencyDigits(currency: string): number {
-  const format = new Intl.NumberFormat('en', { style: 'currency', currency });
-  return format.resolvedOptions().maximumFractionDigits ?? 2;
+  if (ZERO_DIGIT_CURRENCIES.includes(currency)) return 0;
+  return THREE_DIGIT_CURRENCIES.includes(currency) ? 3 : 2;
 }
 
 /** The editable text of an amount, which `parseAmount` reads back unchanged. */

@@ -12,6 +12,7 @@ test.each([
   ['6000', 'JPY', 6000],
   ['6,000', 'JPY', 6000],
   ['12.500', 'KWD', 12500],
+  ['6000', 'HUF', 600000],
 ])('%s %s is %i in the minor unit', (text, currency, cents) => {
   expect(parseAmount(text, currency, 'en-GB')).toEqual({ cents });
 });

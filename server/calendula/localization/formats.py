@@ -12,6 +12,18 @@ from calendula.localization.language import Language
 # CLDR's bare `en` and `pt` follow the conventions of the United States and Brazil.
 DEFAULT_LOCALES = {Language.EN: "en_GB", Language.PT: "pt_PT"}
 
+# The ISO 4217 minor units other than 2, as in the app's `utils/money.ts`. CLDR's digits change
+# between its releases, which would rescale stored amounts.
+CURRENCIES_BY_DIGIT_COUNT = {
+    0: "BIF CLP DJF GNF ISK JPY KMF KRW PYG RWF UGX VND VUV XAF XOF XPF",
+    3: "BHD IQD JOD KWD LYD OMR TND",
+}
+DIGIT_COUNT_BY_CURRENCY = {
+    currency: digit_count
+    for digit_count, currencies in CURRENCIES_BY_DIGIT_COUNT.items()
+    for currency in currencies.split()
+}
+
 
 def select_locale(language: Language, country: str | None) -> Locale:
     """Use the conventions of `country` only if `language` is one of its official languages."""
@@ -24,7 +36,7 @@ def select_locale(language: Language, country: str | None) -> Locale:
 
 def convert_to_major_units(cents: int, currency: str) -> Decimal:
     """Scale `cents` by the minor unit of `currency`: 6000 is 60.00 EUR, 6000 JPY or 6.000 KWD."""
-    return Decimal(cents).scaleb(-numbers.get_currency_precision(currency))
+    return Decimal(cents).scaleb(-DIGIT_COUNT_BY_CURRENCY.get(currency, 2))
 
 
 def format_contact_lines(address: str | None, phone: str | None) -> list[str]:
@@ -71,4 +83,6 @@ class Formatter:
 
     def format_money(self, cents: int, currency: str) -> str:
         amount = convert_to_major_units(cents, currency)
-        return numbers.format_currency(amount, currency, locale=self.locale)
+        return numbers.format_currency(
+            amount, currency, locale=self.locale, decimal_quantization=False
+        )

@@ -15,6 +15,7 @@ INSTANT = datetime(2027, 1, 13, 23, 30, tzinfo=UTC)
         (Language.FR, "FR", "EUR", "60,50\u00a0€"),
         (Language.EN, "US", "JPY", "¥6,050"),
         (Language.EN, "US", "KWD", "KWD6.050"),
+        (Language.EN, "US", "HUF", "HUF60.5"),
     ],
 )
 def test_money_uses_the_minor_unit_of_its_currency(language, country, currency, expected):
