@@ -47,6 +47,8 @@ interface ActivityWrite {
   action: 'markSeen';
   resource: 'activity';
   appointmentIds: string[];
+  /** The latest `updated_at` that was shown. A later change stays unseen. */
+  seenUntil: string;
   effects: Effects;
 }
 

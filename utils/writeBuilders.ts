@@ -113,6 +113,9 @@ export function buildMarkSeen(appointments: Appointment[]): Write | null {
     action: 'markSeen',
     resource: 'activity',
     appointmentIds: unseenRecords.map(({ id }) => id),
+    seenUntil: unseenRecords
+      .map((record) => record.updated_at)
+      .reduce((latest, instant) => (Date.parse(instant) > Date.parse(latest) ? instant : latest)),
     effects: {
       appointments: unseenRecords.map((record) => ({ record, patch: { unseen_change: null } })),
     },

@@ -54,12 +54,15 @@ function EditForm({ appointment }: { appointment: Appointment }): ReactElement {
   const timeError = getTimeError(selection.range, appointment.status, useNow());
   const draft = useDraft(getNotesDraftKey(appointment.id));
 
+  const isCancelled = appointment.status === 'cancelled';
+  const priceCents = isCancelled && !appointment.has_late_fee ? 0 : appointment.price_cents;
+
   const form = useValidatedForm<Record<keyof EditedDetails, string>, EditedDetails>({
     schema: createEditSchema(currency, locale),
     defaultValues: {
       notes: appointment.notes ?? '',
       cancel_reason: appointment.cancel_reason ?? '',
-      price_cents: formatAmountInput(appointment.price_cents, currency, locale),
+      price_cents: formatAmountInput(priceCents, currency, locale),
     },
     onSubmit: async (details) => {
       if (!selection.client) return;
@@ -82,7 +85,6 @@ function EditForm({ appointment }: { appointment: Appointment }): ReactElement {
     form.setValue('price_cents', formatAmountInput(service.price_cents, currency, locale));
   }
 
-  const isCancelled = appointment.status === 'cancelled';
   return (
     <ModalScreen
       title={t('appointments.form.editTitle')}

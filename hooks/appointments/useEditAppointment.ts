@@ -24,6 +24,11 @@ interface AppointmentEdit {
   save: (client: ClientChoice, details: EditedDetails) => Promise<void>;
 }
 
+/** Without a fee, a cancelled appointment keeps its price. */
+function getLateFeeFields(feeCents: number): { has_late_fee: boolean; price_cents?: number } {
+  return { has_late_fee: feeCents > 0, price_cents: feeCents > 0 ? feeCents : undefined };
+}
+
 /** Checks and saves `selection` as an edit of `appointment`. */
 export function useEditAppointment(
   appointment: Appointment,
@@ -49,6 +54,7 @@ export function useEditAppointment(
       appointment,
       {
         ...details,
+        ...(appointment.status === 'cancelled' && getLateFeeFields(details.price_cents)),
         client_id: await resolveClient(client),
         service_id: serviceId,
         starts_at: range.from,

@@ -92,7 +92,10 @@ export async function sendWrite(queryClient: QueryClient, write: Write): Promise
     const { data } = await api.put<AvailabilityRule[]>('/availability', write.rules);
     storeAvailability(queryClient, data);
   } else if (write.action === 'markSeen') {
-    await api.post('/activity/seen', { appointment_ids: write.appointmentIds });
+    await api.post('/activity/seen', {
+      appointment_ids: write.appointmentIds,
+      seen_until: write.seenUntil,
+    });
     storeAppointmentEffects(queryClient, write);
   } else {
     await sendRecordWrite(queryClient, write);

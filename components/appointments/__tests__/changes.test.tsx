@@ -95,6 +95,25 @@ describe('editing', () => {
 
     expect(getBody()).toMatchObject({ price_cents: 3000, notes: 'Called an hour before' });
   });
+
+  test('a late fee can be the full price', async () => {
+    const { getBody } = await renderForm('edit', { status: 'cancelled', price_cents: 6000 });
+
+    await typeText('Late cancellation fee', '60');
+    await pressButton('Save');
+
+    expect(getBody()).toMatchObject({ has_late_fee: true });
+  });
+
+  test('a note on a cancelled appointment charges no fee', async () => {
+    const { getBody } = await renderForm('edit', { status: 'cancelled' });
+
+    await typeText('Notes', 'Unwell');
+    await pressButton('Save');
+
+    expect(getBody()).not.toHaveProperty('has_late_fee');
+    expect(getBody()).not.toHaveProperty('price_cents');
+  });
 });
 
 describe('moving', () => {

@@ -164,6 +164,9 @@ describe('projection', () => {
 
     await app.setOffline(false);
     expect(app.server.data.appointments[0].unseen_change).toBeNull();
+    expect(app.server.getRequests('POST', '/activity/seen')).toMatchObject([
+      { body: { seen_until: booking.updated_at } },
+    ]);
   });
 });
 
