@@ -24,6 +24,8 @@ DELIVERY_INTERVAL_SECONDS = 2
 REMINDER_INTERVAL_SECONDS = 30
 PURGE_INTERVAL_SECONDS = 600
 
+logger = logging.getLogger(__name__)
+
 Job = Callable[[SessionFactory], Awaitable[None]]
 
 
@@ -43,7 +45,11 @@ def create_celery_app(settings: Settings, clock: Clock = read_system_clock) -> C
     def schedule_job(name: str, interval_seconds: int, job: Job) -> None:
         @app.task(name=name, shared=False)
         def run_task() -> None:
-            asyncio.run(_run_job(settings, job))
+            try:
+                asyncio.run(_run_job(settings, job))
+            except Exception:
+                # Celery would log the exception's message, which can quote a row.
+                logger.exception("Job %s failed; its next run repeats the work", name)
 
         # Runs that pile up behind a slow one expire, since the next run does their work.
         app.add_periodic_task(interval_seconds, run_task.s(), expires=2 * interval_seconds)

@@ -92,6 +92,13 @@ async def test_token_expiry_ends_the_stream(process, headers, settings, clock):
         assert await read_next_event(stream) is None
 
 
+async def test_an_idle_stream_gets_heartbeats(process, headers):
+    async with open_event_stream(process, headers) as stream:
+        line = await anext(line async for line in stream.lines if line)
+
+    assert line.startswith(": ping")
+
+
 async def test_streams_hold_no_pooled_connection(process, headers, settings):
     async with AsyncExitStack() as stack:
         for _ in range(settings.database_pool_size + 1):

@@ -1,3 +1,4 @@
+import asyncio
 import logging
 
 import pytest
@@ -5,6 +6,7 @@ from sqlalchemy import text
 from sqlalchemy.exc import IntegrityError
 
 from calendula.logs import RedactingFormatter
+from calendula.notifications import tasks
 from tests.support.processes import wait_until
 from tests.support.responses import read_error
 
@@ -30,6 +32,21 @@ def test_grouped_exceptions_are_logged_by_type():
     output = format_error(ExceptionGroup(NOTE, [KeyError(NOTE)]))
 
     assert "KeyError" in output
+    assert NOTE not in output
+
+
+async def test_a_failed_worker_job_is_logged_without_its_message(settings, caplog, monkeypatch):
+    async def raise_error(*_):
+        raise ValueError(NOTE)
+
+    monkeypatch.setattr(tasks, "queue_due_reminders", raise_error)
+    task = tasks.create_celery_app(settings).tasks["queue_reminders"]
+
+    await asyncio.to_thread(task.apply)
+
+    [record] = [item for item in caplog.records if item.exc_info]
+    output = record.getMessage() + format_error(record.exc_info[1])
+    assert "ValueError" in output
     assert NOTE not in output
 
 
