@@ -98,6 +98,7 @@ def _validate_time_format(value: object) -> object:
 SINGLE_LINE = BeforeValidator(_normalize_single_line_text)
 MULTILINE = BeforeValidator(_normalize_multiline_text)
 BLANK_AS_NONE = BeforeValidator(_convert_blank_to_none)
+NONE_AS_BLANK = BeforeValidator(lambda value: "" if value is None else value)
 
 Email = Annotated[
     str,

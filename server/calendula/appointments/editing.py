@@ -19,7 +19,7 @@ from calendula.appointments.transitions import (
 )
 from calendula.availability.intervals import Interval
 from calendula.clients.models import Client
-from calendula.errors import FieldCode, InvalidFieldsError
+from calendula.errors import FieldCode, InvalidFieldsError, NotFoundError
 from calendula.events.publishing import publish_data_change
 from calendula.events.schemas import Resource
 from calendula.notifications.appointment_emails import queue_client_email
@@ -46,6 +46,9 @@ async def edit_appointment(
         return
     previous_client = await session.get_one(Client, appointment.client_id)
     context = await _load_edited_context(session, practitioner, appointment, previous_client, body)
+    # A note that another device queued before the deletion must not undo the erasure.
+    if context.client.deleted_at is not None and "notes" in changes:
+        raise NotFoundError(Client.__name__)
     interval = _resolve_edited_interval(appointment, context.service, body)
     status = body.get("status", appointment.status)
     validate_transition(appointment, changes, status=status, starts_at=interval.starts_at, now=now)

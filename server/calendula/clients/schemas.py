@@ -2,10 +2,11 @@ from datetime import date, datetime
 from typing import Annotated
 from uuid import UUID
 
-from pydantic import BeforeValidator, Field
+from pydantic import Field
 from typing_extensions import TypedDict
 
 from calendula.fields import (
+    NONE_AS_BLANK,
     SINGLE_LINE,
     CreateSchema,
     LocalDate,
@@ -20,8 +21,8 @@ from calendula.pagination import Page
 MAX_NAME_LENGTH = 100
 
 FirstName = Annotated[str, Field(min_length=1, max_length=MAX_NAME_LENGTH), SINGLE_LINE]
-LastName = Annotated[str, Field(max_length=MAX_NAME_LENGTH), SINGLE_LINE]
-ClientNotes = Annotated[Notes, BeforeValidator(lambda notes: "" if notes is None else notes)]
+LastName = Annotated[str, Field(max_length=MAX_NAME_LENGTH), SINGLE_LINE, NONE_AS_BLANK]
+ClientNotes = Annotated[Notes, NONE_AS_BLANK]
 
 
 class ClientCreate(CreateSchema):

@@ -10,7 +10,7 @@ from babel.numbers import list_currencies
 from pydantic import AfterValidator, Field, WithJsonSchema
 
 from calendula.errors import FieldCode, FieldValueError
-from calendula.fields import BLANK_AS_NONE, MULTILINE, SINGLE_LINE
+from calendula.fields import BLANK_AS_NONE, MULTILINE, NONE_AS_BLANK, SINGLE_LINE
 from calendula.practitioners.slugs import MAX_SLUG_LENGTH, MIN_SLUG_LENGTH
 
 _SLUG_PATTERN = rf"^[a-z0-9-]{{{MIN_SLUG_LENGTH},{MAX_SLUG_LENGTH}}}$"
@@ -53,7 +53,7 @@ Country = Annotated[
 ]
 
 DisplayName = Annotated[str, Field(min_length=1, max_length=100), SINGLE_LINE]
-Intro = Annotated[str, Field(max_length=2000), MULTILINE]
+Intro = Annotated[str, Field(max_length=2000), MULTILINE, NONE_AS_BLANK]
 OptionalParagraph = Annotated[
     Annotated[str, Field(max_length=500), MULTILINE] | None, BLANK_AS_NONE
 ]

@@ -36,6 +36,12 @@ async def test_first_name_is_enough(api):
     assert response.json().items() >= expected.items()
 
 
+async def test_null_clears_the_last_name(api, client_url):
+    response = await api.patch(client_url, json={"last_name": None})
+
+    assert response.json()["last_name"] == ""
+
+
 async def test_clients_can_share_an_email(api, client_url):
     response = await api.post("/clients", json={**ZOE, "first_name": "Lou"})
 

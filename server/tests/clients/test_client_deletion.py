@@ -45,6 +45,14 @@ async def test_personal_fields_are_erased(api, factory, practitioner):
     assert (stored.email, stored.phone, stored.birth_date) == (None, None, None)
 
 
+async def test_note_that_arrives_after_the_deletion_is_refused(api, paid_appointment):
+    await api.delete(f"/clients/{paid_appointment.client_id}")
+
+    response = await api.patch(f"/appointments/{paid_appointment.id}", json={"notes": "Neck"})
+
+    assert response.status_code == 404
+
+
 async def test_appointment_details_are_erased(api, factory, practitioner):
     details = {
         "notes": "Back pain",

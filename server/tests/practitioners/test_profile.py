@@ -98,3 +98,11 @@ async def test_an_account_can_be_deleted_before_onboarding(http, factory):
     await http.request("DELETE", "/practitioner", json={"password": PASSWORD}, headers=headers)
 
     assert await factory.reload(account) is None
+
+
+async def test_null_clears_the_intro(api):
+    await api.patch("/practitioner", json={"intro": "Welcome"})
+
+    response = await api.patch("/practitioner", json={"intro": None})
+
+    assert response.json()["intro"] == ""
