@@ -74,6 +74,7 @@ async function printAddresses(demoSummary: string): Promise<void> {
       '',
       await QRCode.toString(phoneUrl, { type: 'terminal', small: true }),
       `Phone (Expo Go): ${phoneUrl}`,
+      '  An iPhone needs `npx expo login`, then `EXPO_OFFLINE=0 npm run dev`.',
       `Browser preview: http://localhost:${ports.preview}`,
       `Email inbox: http://localhost:${ports.inbox}`,
       `API: http://localhost:${ports.api}`,
@@ -91,9 +92,11 @@ async function startDevelopment(): Promise<void> {
     ...getBackendCommands(backendOptions),
     {
       name: 'metro',
-      command: `expo start --offline --go --port ${ports.preview} dev`,
+      command: `expo start --go --port ${ports.preview} dev`,
       env: {
         API_PORT: String(ports.api),
+        // Offline, the CLI needs no Expo account, but Expo Go on an iPhone refuses to connect.
+        EXPO_OFFLINE: process.env.EXPO_OFFLINE ?? '1',
         REACT_NATIVE_PACKAGER_HOSTNAME: host,
         // Metro cannot serve a lazy bundle for a file outside dev/.
         EXPO_NO_METRO_LAZY: '1',
