@@ -78,7 +78,7 @@ export interface SharedFile {
   bytes: Uint8Array<ArrayBuffer>;
 }
 
-/** Each method opens the share sheet and resolves when it closes, leaving no file behind. */
+/** Each method opens the share sheet and resolves when it closes. Its file is then deleted. */
 export interface ShareAdapter {
   shareText: (text: string) => Promise<void>;
   shareFile: (file: SharedFile) => Promise<void>;

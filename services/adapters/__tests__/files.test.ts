@@ -2,6 +2,7 @@ import { getDocumentAsync } from 'expo-document-picker';
 import { File, Paths } from 'expo-file-system';
 import { printAsync, printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
+import { Platform } from 'react-native';
 
 import { deviceFiles } from '../files';
 import { devicePrint } from '../print';
@@ -20,9 +21,15 @@ function createCachedFile(name: string) {
   return file;
 }
 
-function pickCachedFile() {
-  const { uri } = createCachedFile('copy');
-  jest.mocked(getDocumentAsync).mockResolvedValue({ assets: [{ uri, name: 'clients.csv' }] });
+/** Returns the user's own file, which the picker copies only on request. */
+function selectDocument() {
+  const original = new File(Paths.document, 'clients.csv');
+  original.write(bytes);
+  jest.mocked(getDocumentAsync).mockImplementation(async ({ copyToCacheDirectory }) => {
+    const { uri } = copyToCacheDirectory ? createCachedFile('copy') : original;
+    return { assets: [{ uri, name: 'clients.csv' }] };
+  });
+  return original;
 }
 
 /** Records each file as it is while the share sheet is open. */
@@ -35,7 +42,12 @@ function recordSharedFiles() {
   return sharedFiles;
 }
 
-beforeEach(() => jest.mocked(shareAsync).mockReset());
+beforeEach(() => {
+  jest.useFakeTimers();
+  jest.mocked(shareAsync).mockReset();
+});
+
+afterEach(() => jest.runAllTimers());
 
 describe('sharing', () => {
   test('a file is shared under its name, without path separators', async () => {
@@ -49,7 +61,29 @@ describe('sharing', () => {
   test('a shared file leaves the cache directory', async () => {
     await deviceShare.shareFile(csvFile);
 
+    jest.advanceTimersByTime(5 * 60_000);
+
     expect(Paths.cache.list()).toEqual([]);
+  });
+
+  test('only Android keeps the file after the share sheet closes', async () => {
+    await deviceShare.shareFile(csvFile);
+
+    const [uri] = jest.mocked(shareAsync).mock.lastCall;
+    expect(new File(uri).exists).toBe(Platform.OS === 'android');
+  });
+
+  test('the deletion of an earlier file spares a share in progress', async () => {
+    await deviceShare.shareFile(csvFile);
+    const existenceChecks = [];
+    jest.mocked(shareAsync).mockImplementation(async (uri) => {
+      jest.runAllTimers();
+      existenceChecks.push(new File(uri).exists);
+    });
+
+    await deviceShare.shareFile(csvFile);
+
+    expect(existenceChecks).toEqual([true]);
   });
 
   test('a failed share leaves no file', async () => {
@@ -62,9 +96,12 @@ describe('sharing', () => {
 
   test('a PDF is shared under its name and leaves no file', async () => {
     const sharedFiles = recordSharedFiles();
-    jest.mocked(printToFileAsync).mockResolvedValue({ uri: createCachedFile('print.pdf').uri });
+    jest
+      .mocked(printToFileAsync)
+      .mockResolvedValue({ uri: createCachedFile('print.pdf').uri, base64: 'AQID' });
 
     await deviceShare.sharePdf({ name: 'receipt.pdf', html: '<p>Receipt</p>' });
+    jest.runAllTimers();
 
     expect(sharedFiles).toEqual([{ name: 'receipt.pdf', bytes }]);
     expect(Paths.cache.list()).toEqual([]);
@@ -72,8 +109,8 @@ describe('sharing', () => {
 });
 
 describe('picking', () => {
-  test('a picked file is read, and its copy is deleted', async () => {
-    pickCachedFile();
+  test('a picked file is read and leaves no copy', async () => {
+    selectDocument();
 
     const result = await deviceFiles.pickFile({ maxByteCount: 3 });
 
@@ -81,8 +118,16 @@ describe('picking', () => {
     expect(Paths.cache.list()).toEqual([]);
   });
 
+  test('the original of a picked file is never deleted', async () => {
+    const original = selectDocument();
+
+    await deviceFiles.pickFile({ maxByteCount: 3 });
+
+    expect(original.exists).toBe(true);
+  });
+
   test('a file above maxByteCount is refused', async () => {
-    pickCachedFile();
+    selectDocument();
 
     expect(await deviceFiles.pickFile({ maxByteCount: 2 })).toEqual({
       status: 'tooLarge',
