@@ -2,7 +2,11 @@ import 'tsx/cjs';
 
 import type { ExpoConfig } from 'expo/config';
 
-import { withAsyncStorageSize, withoutRecentsScreenshot } from './config/androidPlugins';
+import {
+  withAsyncStorageSize,
+  withoutRecentsScreenshot,
+  withPrimaryAccentColor,
+} from './config/androidPlugins';
 import { baseAppConfig, getImagePath } from './config/baseAppConfig';
 import permissionTexts from './config/permissionTexts.json';
 import { parseReleaseApiUrl } from './config/releaseApiUrl';
@@ -75,4 +79,4 @@ const config: ExpoConfig = {
   ],
 };
 
-export default withoutRecentsScreenshot(withAsyncStorageSize(config));
+export default withPrimaryAccentColor(withoutRecentsScreenshot(withAsyncStorageSize(config)));

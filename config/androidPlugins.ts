@@ -1,4 +1,9 @@
-import { AndroidConfig, withGradleProperties, withMainActivity } from 'expo/config-plugins';
+import {
+  AndroidConfig,
+  withAndroidStyles,
+  withGradleProperties,
+  withMainActivity,
+} from 'expo/config-plugins';
 import type { ConfigPlugin } from 'expo/config-plugins';
 
 const ASYNC_STORAGE_SIZE_MB = 200;
@@ -15,6 +20,18 @@ export const withAsyncStorageSize: ConfigPlugin = (config) =>
       String(ASYNC_STORAGE_SIZE_MB),
     );
     return gradleConfig;
+  });
+
+/** The date and time dialogs and the text selection handles are teal without it. */
+export const withPrimaryAccentColor: ConfigPlugin = (config) =>
+  withAndroidStyles(config, (stylesConfig) => {
+    stylesConfig.modResults = AndroidConfig.Styles.assignStylesValue(stylesConfig.modResults, {
+      add: true,
+      parent: AndroidConfig.Styles.getAppThemeGroup(),
+      name: 'colorAccent',
+      value: '@color/colorPrimary',
+    });
+    return stylesConfig;
   });
 
 /** Android captures the app switcher's thumbnail before JavaScript can draw an overlay. */
