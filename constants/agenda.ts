@@ -13,5 +13,13 @@ export const MAX_GRID_FONT_SCALE = 2;
 /** For text in one of seven columns, which cannot widen. */
 export const MAX_COLUMN_FONT_SCALE = 1.3;
 
-/** A week's column is about 48 points wide, too narrow for the caption size. */
-export const WEEK_TEXT_STYLE = { fontSize: 10, lineHeight: 12 } as const;
+/**
+ * A week's column is about 48 points wide, too narrow for the caption size. The padding holds the
+ * accent of a capital, which iOS clips above so short a line.
+ */
+export const WEEK_TEXT_STYLE = {
+  fontSize: 10,
+  lineHeight: 12,
+  paddingTop: 2,
+  marginTop: -2,
+} as const;

@@ -8,6 +8,7 @@ import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { useSyncState } from '@/hooks/data/useSyncState';
 import { useSyncErrorToasts } from '@/hooks/sync/useSyncErrorToasts';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 
 const NOT_SAVED_PATH = '/not-saved';
 const BAR_CLASSES = 'flex-row items-center gap-3 rounded-control px-3.5 py-2.5';
@@ -20,6 +21,7 @@ export function ConnectionBanner(): ReactElement | null {
   const isNotSavedPage = usePathname() === NOT_SAVED_PATH;
   const hasNotSavedLink = notSavedCount > 0 && !isNotSavedPage;
   useSyncErrorToasts();
+  useAnnouncement(isOffline ? t('sync.banner.offline') : undefined);
 
   if (!isOffline && !hasNotSavedLink) return null;
   return (

@@ -1,5 +1,6 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
 
 import { useAdapters } from '@/hooks/useAdapters';
 import { useFormatter } from '@/hooks/useFormatter';
@@ -22,9 +23,16 @@ export function DateTimeTrigger({
   const { DateTimePicker } = useAdapters();
   const { locale } = useFormatter('UTC');
   const [isOpen, setIsOpen] = useState(false);
+
+  function openPicker(): void {
+    // The keyboard occupies the same part of the screen as iOS's picker.
+    Keyboard.dismiss();
+    setIsOpen(true);
+  }
+
   return (
     <>
-      {children(() => setIsOpen(true))}
+      {children(openPicker)}
       {isOpen && (
         <DateTimePicker
           {...pickerProps}

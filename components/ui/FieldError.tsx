@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { Text } from '@/components/ui/Text';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 
 export function FieldError({
   message,
@@ -9,6 +10,7 @@ export function FieldError({
   message?: string;
   id?: string;
 }): ReactElement | null {
+  useAnnouncement(message);
   if (!message) return null;
   return (
     <Text id={id} role="alert" aria-live="polite" variant="secondary" color="danger">

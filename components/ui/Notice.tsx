@@ -3,6 +3,7 @@ import { Pressable, View } from 'react-native';
 
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 
 const TONES = {
   info: { className: 'bg-surface-sunken', color: 'foreground', icon: 'info' },
@@ -21,6 +22,7 @@ interface NoticeProps {
 
 export function Notice({ tone = 'info', icon, title, message, action }: NoticeProps): ReactElement {
   const { className, color, icon: defaultIcon } = TONES[tone];
+  useAnnouncement(tone === 'error' ? [title, message].filter(Boolean).join('. ') : undefined);
   return (
     <View
       role={tone === 'error' ? 'alert' : undefined}

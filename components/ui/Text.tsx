@@ -1,5 +1,7 @@
-import type { ReactElement } from 'react';
-import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+import type { ReactElement, Ref } from 'react';
+import { Platform, Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+
+import { fontSizes } from '@/constants/tokens';
 
 const SIZE_CLASSES = {
   display: 'text-display',
@@ -47,6 +49,7 @@ interface TextProps extends NativeTextProps {
   variant?: TextVariant;
   weight?: TextWeight;
   color?: TextColor;
+  ref?: Ref<NativeText>;
 }
 
 /** Size, weight and color are props; `className` is for layout and alignment. */
@@ -55,11 +58,15 @@ export function Text({
   weight = DEFAULT_WEIGHTS[variant],
   color = 'foreground',
   className = '',
+  style,
   ...textProps
 }: TextProps): ReactElement {
+  // iOS shrinks text to 4 pt when rounding leaves its frame shorter than a fixed line height.
+  const hasNaturalLineHeight = Platform.OS === 'ios' && textProps.adjustsFontSizeToFit;
   return (
     <NativeText
-      className={`${SIZE_CLASSES[variant]} ${WEIGHT_CLASSES[weight]} ${COLOR_CLASSES[color]} ${className}`}
+      style={hasNaturalLineHeight ? [{ fontSize: fontSizes[variant].size }, style] : style}
+      className={`${hasNaturalLineHeight ? '' : SIZE_CLASSES[variant]} ${WEIGHT_CLASSES[weight]} ${COLOR_CLASSES[color]} ${className}`}
       {...textProps}
     />
   );

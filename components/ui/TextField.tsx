@@ -39,6 +39,8 @@ export function TextField({
           aria-label={label}
           aria-invalid={Boolean(error)}
           aria-describedby={error || hint ? descriptionId : undefined}
+          // iOS and Android ignore the two attributes above.
+          accessibilityHint={error ?? hint}
           multiline={multiline}
           textAlignVertical={multiline ? 'top' : 'center'}
           placeholderTextColor={colors.muted}
