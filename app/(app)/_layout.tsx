@@ -1,4 +1,4 @@
-import { Stack } from 'expo-router';
+import { Stack, useSegments } from 'expo-router';
 import type { ReactElement } from 'react';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
@@ -14,10 +14,12 @@ import { STACK_SCREEN_OPTIONS } from '@/constants/navigation';
 export const unstable_settings = { anchor: '(tabs)' };
 
 export default function SignedInLayout(): ReactElement {
+  // Pages and modals have their own `OverlayHost`.
+  const isOnTabs = useSegments().some((segment) => segment === '(tabs)');
   return (
     <PracticeGate>
       <LockGate>
-        <OverlayHost>
+        <OverlayHost isTopmost={isOnTabs}>
           <BookingToasts />
           <PushNotifications />
           <ConnectionBanner />

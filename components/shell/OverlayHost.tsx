@@ -1,41 +1,40 @@
 import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
-import { useEffect, useId, type ReactElement, type ReactNode } from 'react';
+import { useReducer, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { create } from 'zustand';
 
 import { ConfirmationSheet } from '@/components/shell/ConfirmationSheet';
 import { ToastBar } from '@/components/shell/ToastBar';
-
-const useModalHostStore = create<{ hostIds: string[] }>(() => ({ hostIds: [] }));
+import { SheetCountContext } from '@/components/ui/SheetParts';
 
 interface OverlayHostProps {
-  /** A native modal covers the overlays of the screen beneath, so it needs a host of its own. */
-  isModal?: boolean;
+  /** Only one host at a time draws the toast and the confirmation. */
+  isTopmost?: boolean;
   children: ReactNode;
 }
 
-/** Draws sheets above `children`, and the toast and the confirmation if it is the topmost host. */
-export function OverlayHost({ isModal = false, children }: OverlayHostProps): ReactElement {
-  const hostId = useId();
-  const isTopmost = useModalHostStore(({ hostIds }) =>
-    isModal ? hostIds.at(-1) === hostId : hostIds.length === 0,
+/** Draws sheets above `children`, which screen readers skip while one is visible. */
+export function OverlayHost({ isTopmost = true, children }: OverlayHostProps): ReactElement {
+  const [sheetCount, addToSheetCount] = useReducer(
+    (count, increment: number) => count + increment,
+    0,
   );
-
-  useEffect(() => {
-    if (!isModal) return;
-    useModalHostStore.setState(({ hostIds }) => ({ hostIds: [...hostIds, hostId] }));
-    return () =>
-      useModalHostStore.setState(({ hostIds }) => ({
-        hostIds: hostIds.filter((id) => id !== hostId),
-      }));
-  }, [hostId, isModal]);
-
+  const isCovered = sheetCount > 0;
   return (
     <View className="flex-1 bg-background">
-      <BottomSheetModalProvider>
-        {children}
-        {isTopmost && <ConfirmationSheet />}
-      </BottomSheetModalProvider>
+      <SheetCountContext value={addToSheetCount}>
+        <BottomSheetModalProvider>
+          {/* Not flattened, so that a change of these props does not reparent the navigator. */}
+          <View
+            collapsable={false}
+            accessibilityElementsHidden={isCovered}
+            importantForAccessibility={isCovered ? 'no-hide-descendants' : 'auto'}
+            className="flex-1"
+          >
+            {children}
+          </View>
+          {isTopmost && <ConfirmationSheet />}
+        </BottomSheetModalProvider>
+      </SheetCountContext>
       {isTopmost && <ToastBar />}
     </View>
   );

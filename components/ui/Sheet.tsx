@@ -1,16 +1,15 @@
-import {
-  BottomSheetBackdrop,
-  BottomSheetModal,
-  BottomSheetScrollView,
-  type BottomSheetBackdropProps,
-} from '@gorhom/bottom-sheet';
+import { BottomSheetModal, BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { Keyboard, View } from 'react-native';
+import { AccessibilityInfo, Keyboard, Platform, View, type Text as NativeText } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import {
+  SheetBackdrop,
+  SheetBackground,
+  SheetContainer,
+  SheetHandle,
+} from '@/components/ui/SheetParts';
 import { Text } from '@/components/ui/Text';
-import { colors, radii } from '@/constants/tokens';
 import { useHardwareBack } from '@/hooks/useHardwareBack';
 
 interface SheetProps {
@@ -28,6 +27,7 @@ interface SheetProps {
 export function Sheet({ title, message, onClose, children }: SheetProps): ReactElement {
   const insets = useSafeAreaInsets();
   const modalRef = useRef<BottomSheetModal>(null);
+  const titleRef = useRef<NativeText>(null);
   const isMountedRef = useRef(false);
 
   useEffect(() => {
@@ -45,16 +45,26 @@ export function Sheet({ title, message, onClose, children }: SheetProps): ReactE
     if (isMountedRef.current) onClose();
   }
 
+  function focusTitle(snapIndex: number): void {
+    // react-native-web has no `sendAccessibilityEvent`.
+    if (snapIndex < 0 || !titleRef.current || Platform.OS === 'web') return;
+    AccessibilityInfo.sendAccessibilityEvent(titleRef.current, 'focus');
+  }
+
   return (
     <BottomSheetModal
       ref={modalRef}
       accessible={false}
+      accessibilityLabel={null}
+      accessibilityRole={null}
       stackBehavior="push"
       topInset={insets.top + 24}
       onDismiss={handleDismiss}
+      onChange={focusTitle}
+      containerComponent={SheetContainer}
       backdropComponent={SheetBackdrop}
-      backgroundStyle={{ backgroundColor: colors.background, borderRadius: radii.sheet }}
-      handleIndicatorStyle={{ backgroundColor: colors['border-strong'], width: 40 }}
+      backgroundComponent={SheetBackground}
+      handleComponent={SheetHandle}
     >
       <BottomSheetScrollView>
         <View
@@ -66,7 +76,7 @@ export function Sheet({ title, message, onClose, children }: SheetProps): ReactE
           style={{ paddingBottom: insets.bottom + 16 }}
         >
           <View className="gap-1">
-            <Text role="heading" variant="subtitle">
+            <Text ref={titleRef} role="heading" variant="subtitle">
               {title}
             </Text>
             {message ? <Text color="muted">{message}</Text> : null}
@@ -75,18 +85,5 @@ export function Sheet({ title, message, onClose, children }: SheetProps): ReactE
         </View>
       </BottomSheetScrollView>
     </BottomSheetModal>
-  );
-}
-
-function SheetBackdrop(props: BottomSheetBackdropProps): ReactElement {
-  const { t } = useTranslation();
-  return (
-    <BottomSheetBackdrop
-      {...props}
-      appearsOnIndex={0}
-      disappearsOnIndex={-1}
-      accessibilityLabel={t('common.close')}
-      accessibilityHint=""
-    />
   );
 }
