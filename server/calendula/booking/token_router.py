@@ -42,7 +42,7 @@ async def download_booking_calendar(
         booking.appointment,
         practitioner=booking.practitioner,
         service=booking.service,
-        public_url=settings.public_url,
+        settings=settings,
         now=now,
     )
     return CalendarResponse(

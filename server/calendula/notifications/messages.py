@@ -39,7 +39,7 @@ async def build_message(
     if isinstance(content, PasswordResetContent):
         account = await session.get_one(Account, email.account_id)
         view = build_password_reset_view(content, settings.public_url)
-        message = _render_view(view, account.email, now)
+        message = _render_view(view, account.email, settings, now)
         sender_name = PRODUCT_LETTERHEAD.name
     else:
         practitioner = await session.get_one(Practitioner, email.account_id)
@@ -47,10 +47,10 @@ async def build_message(
         match content:
             case ClientEmailContent():
                 view = build_client_view(content, practitioner, settings.public_url, now)
-                message = _render_view(view, content.recipient, now)
+                message = _render_view(view, content.recipient, settings, now)
             case PractitionerNoticeContent():
                 view = build_notice_view(content, practitioner)
-                message = _render_view(view, practitioner.email, now)
+                message = _render_view(view, practitioner.email, settings, now)
                 sender_name = PRODUCT_LETTERHEAD.name
             case RenderedContent():
                 message = _create_message(content)
@@ -75,7 +75,9 @@ def _create_message(content: RenderedContent) -> EmailMessage:
     return message
 
 
-def _render_view(view: EmailView, recipient: str, now: datetime) -> EmailMessage:
+def _render_view(
+    view: EmailView, recipient: str, settings: Settings, now: datetime
+) -> EmailMessage:
     message = _create_message(
         RenderedContent(
             recipient=recipient,
@@ -86,7 +88,7 @@ def _render_view(view: EmailView, recipient: str, now: datetime) -> EmailMessage
     )
     if view.calendar_events:
         message.add_attachment(
-            build_calendar(view.calendar_events, now=now),
+            build_calendar(view.calendar_events, now=now, organizer_email=settings.mail_from),
             maintype="text",
             subtype="calendar",
             filename=translate(view.language, "calendar.filename"),

@@ -196,6 +196,12 @@ async def test_user_text_stays_text_in_headers(send_email, factory, display_name
     assert "Bcc" not in message
 
 
+async def test_calendar_organizer_is_the_sender(send_email, appointment, settings):
+    email = await send_email(appointment)
+
+    assert email.calendar.vevent.organizer.value == f"mailto:{settings.mail_from}"
+
+
 async def test_user_text_stays_text_in_the_calendar(send_email, factory):
     display_name = "Zoé; Moreau, DO\nSTATUS:CANCELLED"
     practitioner = await factory.create_practitioner(
