@@ -1,16 +1,20 @@
-import { defineConfig } from '@playwright/test';
+import { defineConfig, type PlaywrightTestConfig } from '@playwright/test';
 
 import { PREVIEW_URL, usesRunningServers } from './e2e/support/addresses';
 import { findChromium } from './e2e/support/chromium';
 
-const testServers = {
-  command: 'server/.venv/bin/python -m dev.with_temporary_database tsx scripts/startTestServers.ts',
-  env: { PYTHONPATH: 'server' },
-  url: PREVIEW_URL,
-  // The first run bundles the app with an empty Metro cache.
-  timeout: 15 * 60_000,
-  gracefulShutdown: { signal: 'SIGINT', timeout: 20_000 },
-} as const;
+/** `startCommand` runs with DATABASE_URL set to a temporary database. */
+export function defineTestServers(startCommand: string): PlaywrightTestConfig['webServer'] {
+  if (usesRunningServers) return undefined;
+  return {
+    command: `server/.venv/bin/python -m dev.with_temporary_database ${startCommand}`,
+    env: { PYTHONPATH: 'server' },
+    url: PREVIEW_URL,
+    // The first run bundles the app with an empty Metro cache.
+    timeout: 15 * 60_000,
+    gracefulShutdown: { signal: 'SIGINT', timeout: 20_000 },
+  };
+}
 
 export default defineConfig({
   testDir: 'e2e',
@@ -19,7 +23,7 @@ export default defineConfig({
   timeout: 90_000,
   expect: { timeout: 15_000 },
   reporter: 'list',
-  webServer: usesRunningServers ? undefined : testServers,
+  webServer: defineTestServers('tsx scripts/startTestServers.ts'),
   use: {
     baseURL: PREVIEW_URL,
     viewport: { width: 390, height: 844 },

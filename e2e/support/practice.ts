@@ -41,6 +41,11 @@ export async function createAccount() {
   return { ...credentials, tokens, api: createApiClient(tokens.access_token) };
 }
 
+export async function signIn(credentials: { email: string; password: string }) {
+  const { data: tokens } = await publicApi.post('/auth/login', credentials);
+  return { tokens, api: createApiClient(tokens.access_token) };
+}
+
 export type Account = Awaited<ReturnType<typeof createAccount>>;
 
 /** By default: a 60-minute, €60 "Consultation", every day from 09:00 to 18:00 in Paris. */
