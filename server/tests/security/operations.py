@@ -9,6 +9,7 @@ from uuid import uuid4
 
 from calendula.api import create_api
 from tests.support.factory import PASSWORD
+from tests.support.responses import read_error
 
 DOCUMENT = create_api().openapi()
 
@@ -63,6 +64,12 @@ CREATED_ID_NAMES = {
     "/services": "service_id",
     "/time-off": "time_off_id",
 }
+
+
+def has_reached_record(response):
+    """Return whether a request succeeded, or was a deletion that dependent records prevent."""
+    refusals = [(409, "service_in_use"), (409, "appointment_has_payments")]
+    return response.is_success or read_error(response) in refusals
 
 
 def resolve_schema(schema):

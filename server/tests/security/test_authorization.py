@@ -5,7 +5,7 @@ from uuid import uuid4
 
 import pytest
 
-from tests.security.operations import OPERATIONS
+from tests.security.operations import OPERATIONS, has_reached_record
 from tests.support.responses import read_error
 
 PUBLIC_OPERATIONS = {
@@ -94,10 +94,7 @@ async def test_another_practitioners_id_gets_404(operation, create_practice, fac
     control = await operation.send_request(api, own_ids, {})
 
     assert errors == dict.fromkeys(errors, (404, "not_found"))
-    assert control.is_success or read_error(control) in {
-        (409, "service_in_use"),
-        (409, "appointment_has_payments"),
-    }
+    assert has_reached_record(control)
 
 
 async def test_no_read_returns_another_practitioners_record(create_practice):

@@ -5,7 +5,7 @@ from urllib.parse import quote, urlencode
 
 import pytest
 
-from tests.security.operations import OPERATIONS, resolve_schema
+from tests.security.operations import OPERATIONS, has_reached_record, resolve_schema
 from tests.support.responses import read_error
 
 # Placeholders for JSON that `json.dumps` cannot write.
@@ -99,7 +99,7 @@ async def test_no_extreme_value_causes_a_server_error(
 
     # The unchanged request proves that only the extreme value can stop the others early.
     control = await send(valid_inputs)
-    assert control.is_success or read_error(control) == (409, "service_in_use"), control.text
+    assert has_reached_record(control), control.text
     for path, value in list_input_extremes(operation):
         response = await send(replace_value(valid_inputs, path, value))
 
