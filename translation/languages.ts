@@ -4,6 +4,9 @@ import { getLocales } from 'expo-localization';
 export const LANGUAGES = {
   en: { name: 'English', defaultLocale: 'en-GB' },
   fr: { name: 'Français', defaultLocale: 'fr-FR' },
+  es: { name: 'Español', defaultLocale: 'es-ES' },
+  de: { name: 'Deutsch', defaultLocale: 'de-DE' },
+  pt: { name: 'Português', defaultLocale: 'pt-PT' },
 } as const;
 
 export type LanguageCode = keyof typeof LANGUAGES;

@@ -6,6 +6,9 @@ type SiteTexts = typeof siteTexts;
 const MODULE_LOADERS: Record<LanguageCode, () => Promise<{ siteTexts: SiteTexts }>> = {
   en: () => import('@/translation/site/en'),
   fr: () => import('@/translation/site/fr'),
+  es: () => import('@/translation/site/es'),
+  de: () => import('@/translation/site/de'),
+  pt: () => import('@/translation/site/pt'),
 };
 
 /**

@@ -7,18 +7,17 @@ from calendula.localization.language import Language
 
 
 class Catalog:
-    """The texts of `directory`. A language that has no file there uses English."""
+    """The texts of `directory`, which holds a file for every `Language`."""
 
     def __init__(self, directory: Path) -> None:
         self.messages: dict[Language, dict[str, str]] = {
-            Language(path.stem): json.loads(path.read_text(encoding="utf-8"))
-            for path in directory.glob("*.json")
+            language: json.loads((directory / f"{language}.json").read_text(encoding="utf-8"))
+            for language in Language
         }
 
     def translate(self, language: Language, key: str, **values: object) -> str:
         """Return the text of `key`, with each `{name}` placeholder replaced from `values`."""
-        messages = self.messages.get(language, self.messages[Language.EN])
-        return messages[key].format(**values)
+        return self.messages[language][key].format(**values)
 
 
 SHARED_CATALOG = Catalog(Path(__file__).parent / "messages")

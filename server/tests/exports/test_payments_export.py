@@ -43,7 +43,7 @@ async def test_row_is_written_in_the_practitioner_language(api, factory, practit
             "Client": "'=Zoé Lefèvre",
             "Prestation": "Consultation",
             "Date du rendez-vous": "2027-02-26",
-            "Moyen de paiement": "Chèque",
+            "Mode de paiement": "Chèque",
             "Statut": "Payé",
             "Montant": "60,50",
             "Montant encaissé": "60,50",

@@ -54,9 +54,7 @@ def sign_in_new_practitioner(factory, create_http):
 
 # Each example creates its own two practitioners, so the examples can share the fixtures.
 @settings(max_examples=25, suppress_health_check=[HealthCheck.function_scoped_fixture])
-@given(
-    bodies=st.lists(client_bodies, min_size=1, max_size=5), language=st.sampled_from(["en", "fr"])
-)
+@given(bodies=st.lists(client_bodies, min_size=1, max_size=5), language=st.sampled_from(Language))
 @example(
     bodies=[{"first_name": "Marie"}, {"first_name": "Marie", "notes": "a\r\nb"}], language="fr"
 )
@@ -66,6 +64,18 @@ async def test_client_file_imports_back_unchanged(sign_in_new_practitioner, bodi
     target = await sign_in_new_practitioner()
     for body in bodies:
         (await source.post("/clients", json=body)).raise_for_status()
+
+    await target.post("/clients/import", content=(await export_files(source))["clients.csv"])
+
+    assert await list_client_contents(target) == await list_client_contents(source)
+
+
+@pytest.mark.parametrize("language", Language)
+async def test_client_file_imports_back_in_each_language(sign_in_new_practitioner, language):
+    source = await sign_in_new_practitioner(language=language)
+    target = await sign_in_new_practitioner(language=language)
+    body = {"first_name": "João", "last_name": "Müller", "birth_date": "1990-04-03"}
+    (await source.post("/clients", json=body)).raise_for_status()
 
     await target.post("/clients/import", content=(await export_files(source))["clients.csv"])
 

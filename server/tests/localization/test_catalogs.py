@@ -2,7 +2,8 @@ from string import Formatter
 
 import pytest
 
-from calendula.localization.catalogs import SHARED_CATALOG, Catalog
+from calendula.exports.texts import CATALOG as EXPORT_CATALOG
+from calendula.localization.catalogs import SHARED_CATALOG
 from calendula.localization.language import Language
 
 
@@ -13,17 +14,16 @@ def list_placeholders(messages):
     }
 
 
-@pytest.mark.parametrize("language", sorted(SHARED_CATALOG.messages.keys() - {Language.EN}))
-def test_language_has_the_keys_and_placeholders_of_english(language):
-    expected = list_placeholders(SHARED_CATALOG.messages[Language.EN])
+@pytest.mark.parametrize("language", Language)
+@pytest.mark.parametrize("catalog", [SHARED_CATALOG, EXPORT_CATALOG], ids=["shared", "exports"])
+class TestParity:
+    def test_language_has_the_keys_and_placeholders_of_english(self, catalog, language):
+        expected = list_placeholders(catalog.messages[Language.EN])
 
-    assert list_placeholders(SHARED_CATALOG.messages[language]) == expected
+        assert list_placeholders(catalog.messages[language]) == expected
 
-
-def test_language_without_a_file_uses_english(tmp_path):
-    (tmp_path / "en.json").write_text('{"greeting": "Hello {name}"}')
-
-    assert Catalog(tmp_path).translate(Language.DE, "greeting", name="Léa") == "Hello Léa"
+    def test_language_has_no_empty_text(self, catalog, language):
+        assert [key for key, text in catalog.messages[language].items() if not text.strip()] == []
 
 
 def test_braces_in_a_value_are_not_placeholders():
