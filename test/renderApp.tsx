@@ -57,3 +57,9 @@ export async function renderApp({ url, routes = {}, ...options }: RenderAppOptio
     },
   };
 }
+
+/** `renderApp` with an empty agenda tab, which would otherwise mount under every page. */
+export function renderPage(url: string, options: Omit<RenderAppOptions, 'url'> = {}) {
+  const routes = { '(app)/(tabs)/agenda': () => null, ...options.routes };
+  return renderApp({ ...options, url, routes });
+}

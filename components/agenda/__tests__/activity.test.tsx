@@ -1,7 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
-import { pressButton, setPhoneWindow } from '@/test/agenda';
+import { setPhoneWindow } from '@/test/agenda';
 import { buildAppointment, buildClient } from '@/test/factories';
+import { pressButton } from '@/test/interactions';
 import { renderApp } from '@/test/renderApp';
 
 const routes = { '(app)/(pages)/appointment/[id]': () => null };

@@ -1,6 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { getBlockHour, pressButton, selectView, setPhoneWindow, tapGrid } from '@/test/agenda';
+import { getBlockHour, selectView, setPhoneWindow, tapGrid } from '@/test/agenda';
+import { pressButton } from '@/test/interactions';
 import { renderApp } from '@/test/renderApp';
 
 test('tapping Tuesday 10:00 and saving a new client shows a block in all three views', async () => {

@@ -2,15 +2,9 @@ import { screen } from '@testing-library/react-native';
 import { selectionAsync } from 'expo-haptics';
 import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
-import {
-  getBlockHour,
-  liftBlock,
-  pressButton,
-  queryDragLabel,
-  selectView,
-  setPhoneWindow,
-} from '@/test/agenda';
+import { getBlockHour, liftBlock, queryDragLabel, selectView, setPhoneWindow } from '@/test/agenda';
 import { buildAppointment, buildClient } from '@/test/factories';
+import { pressButton } from '@/test/interactions';
 import { renderApp } from '@/test/renderApp';
 import { addMinutes } from '@/utils/dates';
 

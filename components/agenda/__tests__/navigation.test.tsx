@@ -3,8 +3,9 @@ import { router } from 'expo-router';
 
 import { showAgendaTime } from '@/stores/agenda';
 import { confirmPickerValue } from '@/test/adapters/TestDateTimePicker';
-import { pressButton, selectView, setPhoneWindow, swipePager } from '@/test/agenda';
+import { selectView, setPhoneWindow, swipePager } from '@/test/agenda';
 import { buildAppointment, buildTimeOff } from '@/test/factories';
+import { pressButton } from '@/test/interactions';
 import { renderApp } from '@/test/renderApp';
 import { advanceTime } from '@/test/testDevice';
 

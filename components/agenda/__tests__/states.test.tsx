@@ -1,8 +1,9 @@
 import { act, screen } from '@testing-library/react-native';
 
 import { showAgendaDate } from '@/stores/agenda';
-import { pressButton, setPhoneWindow } from '@/test/agenda';
+import { setPhoneWindow } from '@/test/agenda';
 import { buildAppointment, buildClient } from '@/test/factories';
+import { pressButton } from '@/test/interactions';
 import { renderApp } from '@/test/renderApp';
 import { advanceTime } from '@/test/testDevice';
 

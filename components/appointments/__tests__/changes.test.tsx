@@ -1,8 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
-import { pressButton } from '@/test/agenda';
-import { getPatchBody, pickValue, pressControl, renderPage, typeText } from '@/test/appointments';
+import { getPatchBody } from '@/test/appointments';
 import { buildAppointment, buildClient, buildService, DEFAULT_SERVICE_ID } from '@/test/factories';
+import { pickValue, pressButton, pressControl, typeText } from '@/test/interactions';
+import { renderPage } from '@/test/renderApp';
 
 const client = buildClient({ email: 'roux@example.com' });
 

@@ -1,9 +1,10 @@
 import { screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
-import { pressButton } from '@/test/agenda';
-import { getPatchBody, pressControl, renderPage, typeText } from '@/test/appointments';
+import { getPatchBody } from '@/test/appointments';
 import { buildAppointment, buildClient } from '@/test/factories';
+import { pressButton, pressControl, typeText } from '@/test/interactions';
+import { renderPage } from '@/test/renderApp';
 import { advanceTime } from '@/test/testDevice';
 
 const THIS_MORNING = '2027-01-12T08:00:00Z';

@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
-import { pressButton } from '@/test/agenda';
-import { pickValue, pressControl, renderPage, typeText } from '@/test/appointments';
 import { buildAppointment, buildClient, buildService, buildTimeOff } from '@/test/factories';
+import { pickValue, pressButton, pressControl, typeText } from '@/test/interactions';
+import { renderPage } from '@/test/renderApp';
 
 const THURSDAY_AT_TEN = '2027-01-14T09:00:00.000Z';
 const FORM_URL = `/new-appointment?startsAt=${THURSDAY_AT_TEN}`;

@@ -1,20 +1,21 @@
 import { screen } from '@testing-library/react-native';
 
-import { fillFields, pressControl, renderWithoutAgenda } from '@/test/account';
 import { TEST_PASSWORD } from '@/test/fakeApi/FakeApi';
+import { fillFields, pressButton } from '@/test/interactions';
+import { renderPage } from '@/test/renderApp';
 import { advanceTime } from '@/test/testDevice';
 
 const EMAIL = 'anna@example.com';
 
 function renderSignedOut(url: string) {
-  return renderWithoutAgenda({ url, isSignedIn: false, routes: { onboarding: () => null } });
+  return renderPage(url, { isSignedIn: false, routes: { onboarding: () => null } });
 }
 
 describe('sign-in', () => {
   test('opens the agenda without the lock', async () => {
     const app = await renderSignedOut('/sign-in');
     fillFields({ 'Email address': EMAIL, Password: TEST_PASSWORD });
-    await pressControl('Sign in');
+    await pressButton('Sign in');
     expect(app.getPathname()).toBe('/agenda');
     expect(app.adapters.biometrics.authenticate).not.toHaveBeenCalled();
   });
@@ -22,7 +23,7 @@ describe('sign-in', () => {
   test('shows a wrong password and keeps the input', async () => {
     await renderSignedOut('/sign-in');
     fillFields({ 'Email address': EMAIL, Password: 'wrong' });
-    await pressControl('Sign in');
+    await pressButton('Sign in');
     expect(screen.getByText('The email address or password is incorrect.')).toBeOnTheScreen();
     expect(screen.getByLabelText('Email address')).toHaveDisplayValue(EMAIL);
   });
@@ -31,12 +32,12 @@ describe('sign-in', () => {
     const app = await renderSignedOut('/sign-in');
     await app.setOffline(true);
     fillFields({ 'Email address': EMAIL, Password: TEST_PASSWORD });
-    await pressControl('Sign in');
+    await pressButton('Sign in');
     expect(screen.getByText(/can’t be reached/)).toBeOnTheScreen();
   });
 
   test('says when the session has expired', async () => {
-    const app = await renderWithoutAgenda({ url: '/practice' });
+    const app = await renderPage('/practice');
     app.server.revokeSession();
     await advanceTime(5000);
     expect(screen.getByText('Your session has ended')).toBeOnTheScreen();
@@ -47,14 +48,14 @@ describe('sign-up', () => {
   test('leads to onboarding', async () => {
     const app = await renderSignedOut('/sign-up');
     fillFields({ 'Email address': EMAIL, Password: TEST_PASSWORD });
-    await pressControl('Create account');
+    await pressButton('Create account');
     expect(app.getPathname()).toBe('/onboarding');
   });
 
   test('refuses a short password without a request', async () => {
     const app = await renderSignedOut('/sign-up');
     fillFields({ 'Email address': EMAIL, Password: 'short' });
-    await pressControl('Create account');
+    await pressButton('Create account');
     expect(screen.getByText('Use at least 8 characters.')).toBeOnTheScreen();
     expect(app.server.getRequests('POST', '/auth/signup')).toEqual([]);
   });
@@ -63,7 +64,7 @@ describe('sign-up', () => {
     const app = await renderSignedOut('/sign-up');
     app.server.fail('POST', '/auth/signup', 409, 'email_taken');
     fillFields({ 'Email address': EMAIL, Password: TEST_PASSWORD });
-    await pressControl('Create account');
+    await pressButton('Create account');
     expect(screen.getByText('An account already uses this email address.')).toBeOnTheScreen();
   });
 });
@@ -72,8 +73,8 @@ test('a password reset is requested for the email typed at sign-in', async () =>
   const app = await renderSignedOut('/sign-in');
   app.server.on('POST', '/auth/reset', () => [202]);
   fillFields({ 'Email address': 'anna+work@example.com' });
-  await pressControl('Forgot your password?');
-  await pressControl('Send the link');
+  await pressButton('Forgot your password?');
+  await pressButton('Send the link');
   expect(app.server.getRequests('POST', '/auth/reset')[0].body).toEqual({
     email: 'anna+work@example.com',
     language: 'en',

@@ -6,14 +6,15 @@ import {
   buildPractitioner,
   buildTimeOff,
 } from '@/test/factories';
-import { pickValue, pressButton, pressRole, renderPracticePage } from '@/test/practice';
+import { pickValue, pressButton, pressControl } from '@/test/interactions';
+import { renderPage } from '@/test/renderApp';
 
 const MONDAY_MORNING = buildAvailabilityRule({ end_time: '12:00' });
 
 describe('weekly hours', () => {
   async function openEditor() {
     const data = { availability: [MONDAY_MORNING] };
-    const app = await renderPracticePage('/availability', { data });
+    const app = await renderPage('/availability', { data });
     await pressButton('Edit hours');
     return app;
   }
@@ -34,8 +35,8 @@ describe('weekly hours', () => {
   test('copies a day to the chosen days', async () => {
     const app = await openEditor();
     await pressButton('Monday: copy to other days');
-    await pressRole('checkbox', 'Wednesday');
-    await pressRole('checkbox', 'Saturday');
+    await pressControl('checkbox', 'Wednesday');
+    await pressControl('checkbox', 'Saturday');
     await pressButton('Copy hours');
     await pressButton('Save');
 
@@ -60,7 +61,7 @@ describe('weekly hours', () => {
 
   test('warns when every day is closed', async () => {
     await openEditor();
-    await pressRole('checkbox', 'Monday');
+    await pressControl('checkbox', 'Monday');
 
     expect(screen.getByText(/clients can’t book online/)).toBeVisible();
   });
@@ -68,7 +69,7 @@ describe('weekly hours', () => {
 
 describe('extra hours', () => {
   test('adds hours on a date', async () => {
-    const app = await renderPracticePage('/availability');
+    const app = await renderPage('/availability');
     await pressButton('Add extra hours');
     await pickValue(/Date/, '2027-01-23');
     await pickValue(/End/, '13:00');
@@ -81,7 +82,7 @@ describe('extra hours', () => {
   });
 
   test('refuses an overlap with other extra hours until it is fixed', async () => {
-    await renderPracticePage('/new-extra-hours', { data: { extraHours: [buildExtraHours()] } });
+    await renderPage('/new-extra-hours', { data: { extraHours: [buildExtraHours()] } });
     await pressButton('Save');
     expect(screen.getByText(/overlap other extra hours/)).toBeVisible();
 
@@ -92,7 +93,7 @@ describe('extra hours', () => {
   test('edits hours without an overlap with themselves', async () => {
     const hours = buildExtraHours();
     const data = { extraHours: [hours] };
-    const app = await renderPracticePage(`/edit-extra-hours/${hours.id}`, { data });
+    const app = await renderPage(`/edit-extra-hours/${hours.id}`, { data });
     await pickValue(/Start/, '10:00');
     await pressButton('Save');
 
@@ -101,7 +102,7 @@ describe('extra hours', () => {
 
   test('warns about time off on the same hours', async () => {
     const timeOff = buildTimeOff({ ends_at: '2027-01-17T00:00:00Z' });
-    await renderPracticePage('/new-extra-hours', { data: { timeOff: [timeOff] } });
+    await renderPage('/new-extra-hours', { data: { timeOff: [timeOff] } });
 
     expect(screen.getByText(/You have time off then/)).toBeVisible();
   });
@@ -116,23 +117,23 @@ describe('booking rules', () => {
     [/Reminder email/, '3 days before', { reminder_lead_h: 72 }],
     [/Reminder email/, 'Off', { reminder_lead_h: null }],
   ])('sets %s to "%s"', async (rowName, optionName, expectedFields) => {
-    const app = await renderPracticePage('/availability');
+    const app = await renderPage('/availability');
     await pressButton(rowName);
-    await pressRole('radio', optionName);
+    await pressControl('radio', optionName);
 
     expect(app.server.data.practitioner).toMatchObject(expectedFields);
   });
 
   test('shows a stored value that is not a preset', async () => {
     const practitioner = buildPractitioner({ min_notice_min: 90 });
-    await renderPracticePage('/availability', { data: { practitioner } });
+    await renderPage('/availability', { data: { practitioner } });
 
     expect(screen.getByText('At least 90 minutes before')).toBeVisible();
   });
 
   test('says when the reminder comes after the cut-off', async () => {
     const practitioner = buildPractitioner({ reminder_lead_h: 24 });
-    await renderPracticePage('/availability', { data: { practitioner } });
+    await renderPage('/availability', { data: { practitioner } });
 
     expect(screen.getByText(/already too late to cancel/)).toBeVisible();
   });

@@ -3,7 +3,8 @@ import { setStringAsync } from 'expo-clipboard';
 import { openURL } from 'expo-linking';
 
 import { buildPractitioner, buildService } from '@/test/factories';
-import { fillField, pressButton, pressRole, renderPracticePage } from '@/test/practice';
+import { pressButton, pressControl, typeText } from '@/test/interactions';
+import { renderPage } from '@/test/renderApp';
 
 jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn(async () => true) }));
 jest.mock('expo-linking', () => ({ ...jest.requireActual('expo-linking'), openURL: jest.fn() }));
@@ -11,12 +12,12 @@ jest.mock('expo-linking', () => ({ ...jest.requireActual('expo-linking'), openUR
 const { booking_url: BOOKING_URL } = buildPractitioner();
 
 function renderPage(data = {}) {
-  return renderPracticePage('/booking-page', { data });
+  return renderPage('/booking-page', { data });
 }
 
 async function saveLinkName(slug) {
   await pressButton(/Link name/);
-  await fillField('Link name', slug);
+  await typeText('Link name', slug);
   await pressButton('Save');
 }
 
@@ -51,7 +52,7 @@ test('opens the page', async () => {
 
 test('closes online booking', async () => {
   const app = await renderPage();
-  await pressRole('switch', /Online booking/);
+  await pressControl('switch', /Online booking/);
 
   expect(app.server.data.practitioner.booking_enabled).toBe(false);
 });
@@ -96,7 +97,7 @@ test('disables the link name offline', async () => {
 test('saves the introduction', async () => {
   const app = await renderPage();
   await pressButton(/Introduction/);
-  await fillField('About you and your practice', 'Gentle care for adults.');
+  await typeText('About you and your practice', 'Gentle care for adults.');
   await pressButton('Save');
 
   expect(app.server.data.practitioner.intro).toBe('Gentle care for adults.');
@@ -105,8 +106,8 @@ test('saves the introduction', async () => {
 test('saves the address, and the phone in E.164 form', async () => {
   const app = await renderPage();
   await pressButton(/Address and phone/);
-  await fillField('Practice address', '4 rue des Lilas\nLyon');
-  await fillField('Practice phone', '0612345678');
+  await typeText('Practice address', '4 rue des Lilas\nLyon');
+  await typeText('Practice phone', '0612345678');
   await pressButton('Save');
 
   expect(app.server.data.practitioner).toMatchObject({

@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
-import { pressButton } from '@/test/agenda';
-import { pressControl, renderPage } from '@/test/appointments';
 import { buildClient } from '@/test/factories';
+import { pressButton, pressControl } from '@/test/interactions';
+import { renderPage } from '@/test/renderApp';
 import { advanceTime } from '@/test/testDevice';
 
 const FILE = { status: 'picked', name: 'patients.csv', bytes: Uint8Array.of(0x4e, 0xe9) };

@@ -1,9 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
 import { confirmPickerValue } from '@/test/adapters/TestDateTimePicker';
-import { pressButton } from '@/test/agenda';
-import { renderPage, typeText } from '@/test/appointments';
 import { buildClient } from '@/test/factories';
+import { pressButton, typeText } from '@/test/interactions';
+import { renderPage } from '@/test/renderApp';
 
 const zoe = buildClient({
   first_name: 'Zoé',

@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
-import { pressButton } from '@/test/agenda';
-import { pressControl, renderPage, typeText } from '@/test/appointments';
 import { buildAppointment, buildClient } from '@/test/factories';
+import { pressButton, pressControl, typeText } from '@/test/interactions';
+import { renderPage } from '@/test/renderApp';
 
 const client = buildClient({
   email: 'camille+a?b@example.com',

@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
-import { pressButton } from '@/test/agenda';
-import { renderPage, typeText } from '@/test/appointments';
 import { buildClient } from '@/test/factories';
+import { pressButton, typeText } from '@/test/interactions';
+import { renderPage } from '@/test/renderApp';
 
 const SEARCH_LABEL = 'Name, phone or email';
 const hugo = buildClient({

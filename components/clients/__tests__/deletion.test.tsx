@@ -1,8 +1,8 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { pressButton } from '@/test/agenda';
-import { renderPage } from '@/test/appointments';
 import { buildAppointment, buildClient, buildPayment } from '@/test/factories';
+import { pressButton } from '@/test/interactions';
+import { renderPage } from '@/test/renderApp';
 import { advanceTime } from '@/test/testDevice';
 
 const client = buildClient();

@@ -1,11 +1,11 @@
 import { screen } from '@testing-library/react-native';
 
 import { confirmPickerValue } from '@/test/adapters/TestDateTimePicker';
-import { pressButton } from '@/test/agenda';
-import { pressControl, renderPage, typeText } from '@/test/appointments';
 import { buildClient } from '@/test/factories';
 import { TEST_PASSWORD } from '@/test/fakeApi/FakeApi';
 import { buildErrorResponse } from '@/test/fakeApi/types';
+import { pressButton, pressControl, typeText } from '@/test/interactions';
+import { renderPage } from '@/test/renderApp';
 import { advanceTime } from '@/test/testDevice';
 
 /** Starts with a UTF-8 byte order mark, which a conversion to text would drop. */

@@ -3,9 +3,10 @@ import { Keyboard, Modal, Platform, Text } from 'react-native';
 import { FullWindowOverlay } from 'react-native-screens';
 
 import { showToast } from '@/stores/toast';
-import { fillFields, pressControl, renderWithoutAgenda } from '@/test/account';
 import { TEST_PASSWORD } from '@/test/fakeApi/FakeApi';
 import { buildErrorResponse } from '@/test/fakeApi/types';
+import { fillFields, pressButton } from '@/test/interactions';
+import { renderPage } from '@/test/renderApp';
 import { advanceTime, setAppState } from '@/test/testDevice';
 
 const MINUTE_MS = 60_000;
@@ -17,8 +18,7 @@ async function renderLockableApp({ url = '/practice', hasPasscode = true, routes
     isAvailable: jest.fn(async () => hasPasscode),
     authenticate: jest.fn(async () => false),
   };
-  const app = await renderWithoutAgenda({
-    url,
+  const app = await renderPage(url, {
     adapters: { biometrics },
     routes: { '(app)/(pages)/appointment/[id]': () => null, ...routes },
   });
@@ -30,7 +30,7 @@ async function renderLockableApp({ url = '/practice', hasPasscode = true, routes
     biometrics,
     async unlock() {
       biometrics.authenticate.mockResolvedValueOnce(true);
-      await pressControl('Unlock');
+      await pressButton('Unlock');
     },
   };
 }
@@ -145,9 +145,9 @@ describe('unlocking', () => {
   ])('after the password "%s", locked is %s', async (password, expected) => {
     await renderLockableApp();
     await suspendApp(15);
-    await pressControl('Use my password');
+    await pressButton('Use my password');
     fillFields({ Password: password });
-    await pressControl('Unlock');
+    await pressButton('Unlock');
     expect(isLocked()).toBe(expected);
   });
 
@@ -219,8 +219,8 @@ describe('while locked', () => {
     const app = await renderLockableApp();
     await suspendApp(15);
     act(() => showToast({ message: 'Idris booked' }));
-    await pressControl('Sign out');
-    await pressControl('Sign out');
+    await pressButton('Sign out');
+    await pressButton('Sign out');
     expect(app.getPathname()).toBe('/sign-in');
     expect(screen.queryByText('Idris booked')).toBeNull();
   });

@@ -2,12 +2,13 @@ import { act, screen } from '@testing-library/react-native';
 import { BackHandler, Platform } from 'react-native';
 
 import { buildPractitioner } from '@/test/factories';
-import { fillField, pressButton, pressRole, renderPracticePage } from '@/test/practice';
+import { pressButton, pressControl, typeText } from '@/test/interactions';
+import { renderPage } from '@/test/renderApp';
 
 const FINISH = 'Create my practice';
 
 async function startOnboarding() {
-  const app = await renderPracticePage('/agenda', { data: { practitioner: null } });
+  const app = await renderPage('/agenda', { data: { practitioner: null } });
   app.server.on('POST', '/onboarding', () => {
     app.server.data.practitioner = buildPractitioner();
     return [201, app.server.data.practitioner];
@@ -16,8 +17,8 @@ async function startOnboarding() {
 }
 
 async function completeProfile() {
-  await fillField('Your name', 'Anna Moreau');
-  await pressRole('radio', 'Osteopath');
+  await typeText('Your name', 'Anna Moreau');
+  await pressControl('radio', 'Osteopath');
   await pressButton('Continue');
 }
 
@@ -71,10 +72,10 @@ test('requires a name and a profession', async () => {
 test('reads the price in the chosen currency', async () => {
   const app = await startOnboarding();
   await pressButton(/Currency/);
-  await fillField('Name or code', 'JPY');
-  await pressRole('radio', /JPY/);
+  await typeText('Name or code', 'JPY');
+  await pressControl('radio', /JPY/);
   await completeProfile();
-  await fillField('Price', '8000');
+  await typeText('Price', '8000');
   await pressButton('Continue');
   await pressButton(FINISH);
 
@@ -94,7 +95,7 @@ test('checks an added service before the next step', async () => {
 test('keeps the input of each step when going back', async () => {
   await startOnboarding();
   await completeProfile();
-  await fillField('Service name', 'First visit');
+  await typeText('Service name', 'First visit');
   await pressButton('Back');
   expect(screen.getByDisplayValue('Anna Moreau')).toBeVisible();
 
@@ -146,7 +147,7 @@ test('signs out after a confirmation', async () => {
 });
 
 test('leads to sign-in without a session', async () => {
-  const app = await renderPracticePage('/onboarding', { isSignedIn: false });
+  const app = await renderPage('/onboarding', { isSignedIn: false });
 
   expect(app.getPathname()).toBe('/sign-in');
 });

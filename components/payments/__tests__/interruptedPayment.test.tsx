@@ -2,11 +2,11 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { CARD_PAYMENT_TIMEOUT_MS } from '@/services/payments/collectCardPayment';
 import { createNetworkError } from '@/test/fakeApi/FakeApi';
+import { pressButton } from '@/test/interactions';
 import {
   appointment,
   APPROVED,
   DECLINED,
-  pressButton,
   renderPaymentApp,
   startCardPayment,
 } from '@/test/payments';

@@ -1,7 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
 import { buildPayment, buildPractitioner } from '@/test/factories';
-import { appointment, pressButton, renderPaymentApp } from '@/test/payments';
+import { pressButton } from '@/test/interactions';
+import { appointment, renderPaymentApp } from '@/test/payments';
 
 const CHEQUES = { method: 'other', method_detail: 'cheque', total_cents: 9000, payment_count: 2 };
 

@@ -1,7 +1,8 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { buildPayment, buildPractitioner } from '@/test/factories';
-import { appointment, client, pressButton, RECEIPT_HTML, renderPaymentApp } from '@/test/payments';
+import { pressButton } from '@/test/interactions';
+import { appointment, client, RECEIPT_HTML, renderPaymentApp } from '@/test/payments';
 
 const payment = buildPayment({ appointment });
 const emailUrl = `/payments/${payment.id}/receipt/email`;

@@ -3,7 +3,8 @@ import { openURL } from 'expo-linking';
 import { Platform } from 'react-native';
 
 import { buildPractitioner } from '@/test/factories';
-import { pressButton, renderPracticePage } from '@/test/practice';
+import { pressButton } from '@/test/interactions';
+import { renderPage } from '@/test/renderApp';
 
 jest.mock('expo-linking', () => ({ ...jest.requireActual('expo-linking'), openURL: jest.fn() }));
 
@@ -12,7 +13,7 @@ const NEW_URL = 'https://api.calendula.test/feeds/new.ics';
 
 async function openFeed(calendar_feed_url) {
   const data = { practitioner: buildPractitioner({ calendar_feed_url }) };
-  const app = await renderPracticePage('/practice', { data });
+  const app = await renderPage('/practice', { data });
   const { practitioner } = app.server.data;
   app.server.on('POST', '/calendar-feed', () => {
     practitioner.calendar_feed_url = NEW_URL;

@@ -1,9 +1,10 @@
 import { screen } from '@testing-library/react-native';
 
-import { pressButton, setPhoneWindow } from '@/test/agenda';
-import { getPatchBody, pickValue, pressControl, renderPage, typeText } from '@/test/appointments';
+import { setPhoneWindow } from '@/test/agenda';
+import { getPatchBody } from '@/test/appointments';
 import { buildAppointment, buildClient, buildTimeOff, DEFAULT_SERVICE_ID } from '@/test/factories';
-import { renderApp } from '@/test/renderApp';
+import { pickValue, pressButton, pressControl, typeText } from '@/test/interactions';
+import { renderApp, renderPage } from '@/test/renderApp';
 import { addMinutes, MINUTES_PER_DAY } from '@/utils/dates';
 
 const FIRST_START = '2027-01-14T09:00:00.000Z';

@@ -1,13 +1,14 @@
 import { screen } from '@testing-library/react-native';
 
 import { buildService } from '@/test/factories';
-import { fillField, pressButton, pressRole, renderPracticePage } from '@/test/practice';
+import { pressButton, pressControl, typeText } from '@/test/interactions';
+import { renderPage } from '@/test/renderApp';
 
 const service = buildService();
 
 async function openEditor(overrides = {}) {
   const data = { services: [{ ...service, ...overrides }] };
-  const app = await renderPracticePage('/services', { data });
+  const app = await renderPage('/services', { data });
   await pressButton(/Consultation/);
   return app;
 }
@@ -18,14 +19,14 @@ async function deleteService() {
 }
 
 test('creates a service and lists it', async () => {
-  const app = await renderPracticePage('/services');
+  const app = await renderPage('/services');
   await pressButton('Add a service');
-  await fillField('Service name', 'Video follow-up');
-  await fillField('Duration', '45');
-  await fillField('Price', '52,50');
-  await fillField(/Location or video link/, 'https://video.example.com/anna');
-  await pressRole('radio', 'Blue');
-  await pressRole('switch', /Bookable online/);
+  await typeText('Service name', 'Video follow-up');
+  await typeText('Duration', '45');
+  await typeText('Price', '52,50');
+  await typeText(/Location or video link/, 'https://video.example.com/anna');
+  await pressControl('radio', 'Blue');
+  await pressControl('switch', /Bookable online/);
   await pressButton('Save');
 
   expect(app.server.data.services[1]).toMatchObject({
@@ -46,7 +47,7 @@ test.each([
   ['Price', 'free', 'Enter an amount such as 60 or 60.50.'],
 ])('refuses %s "%s" and keeps it', async (label, text, message) => {
   const app = await openEditor();
-  await fillField(label, text);
+  await typeText(label, text);
   await pressButton('Save');
 
   expect(screen.getByText(message)).toBeVisible();
@@ -56,7 +57,7 @@ test.each([
 
 test('sends only the changed field', async () => {
   const app = await openEditor();
-  await fillField('Price', '65');
+  await typeText('Price', '65');
   await pressButton('Save');
 
   const [request] = app.server.getRequests('PATCH', `/services/${service.id}`);
@@ -65,7 +66,7 @@ test('sends only the changed field', async () => {
 
 test('asks before it discards an edit', async () => {
   await openEditor();
-  await fillField('Price', '65');
+  await typeText('Price', '65');
   await pressButton('Close');
 
   expect(screen.getByText('Discard your changes?')).toBeVisible();
@@ -73,7 +74,7 @@ test('asks before it discards an edit', async () => {
 
 test('archives a service with its unsaved edits', async () => {
   const app = await openEditor();
-  await fillField('Price', '65');
+  await typeText('Price', '65');
   await pressButton(/Archive this service/);
 
   expect(app.server.data.services).toMatchObject([{ archived: true, price_cents: 6500 }]);
@@ -114,14 +115,14 @@ test('disables deletion offline', async () => {
 test('marks an offline edit as pending', async () => {
   const app = await openEditor();
   await app.setOffline(true);
-  await fillField('Service name', 'First visit');
+  await typeText('Service name', 'First visit');
   await pressButton('Save');
 
   expect(screen.getByRole('button', { name: /First visit/ })).toHaveTextContent(/Pending/);
 });
 
 test('says so when the service no longer exists', async () => {
-  await renderPracticePage('/edit-service/unknown');
+  await renderPage('/edit-service/unknown');
 
   expect(screen.getByText(/This no longer exists/)).toBeVisible();
 });

@@ -1,8 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
-import { pressControl, renderWithoutAgenda } from '@/test/account';
 import { createTestAdapters } from '@/test/adapters/createTestAdapters';
 import { buildPractitioner } from '@/test/factories';
+import { pressButton, pressControl } from '@/test/interactions';
+import { renderPage } from '@/test/renderApp';
 import { advanceTime, setAppState } from '@/test/testDevice';
 
 const PUSH_SWITCH = /Notify my phone/;
@@ -10,8 +11,7 @@ const PUSH_SWITCH = /Notify my phone/;
 async function renderSettings({ isPushAvailable = true, permission = '' } = {}) {
   const { notifications } = createTestAdapters();
   if (permission) notifications.getPermission.mockResolvedValue(permission);
-  const app = await renderWithoutAgenda({
-    url: '/settings',
+  const app = await renderPage('/settings', {
     adapters: { notifications },
     data: {
       practitioner: buildPractitioner({ push_available: isPushAvailable, notify_by_push: true }),
@@ -41,14 +41,14 @@ test('permission is not requested at launch', async () => {
 
 test('turning push on requests permission and registers the device', async () => {
   const app = await renderSettings();
-  await pressControl(PUSH_SWITCH, 'switch');
+  await pressControl('switch', PUSH_SWITCH);
   expect(screen.getByRole('switch', { name: PUSH_SWITCH })).toBeChecked();
   expect(app.listRegistrations()).toEqual(['push-token']);
 });
 
 test('turning push off saves the preference and removes the device token', async () => {
   const app = await renderSettings({ permission: 'granted' });
-  await pressControl(PUSH_SWITCH, 'switch');
+  await pressControl('switch', PUSH_SWITCH);
   expect(app.server.data.practitioner.notify_by_push).toBe(false);
   expect(app.server.getRequests('DELETE', '/device-tokens/token-id')).toHaveLength(1);
 });
@@ -65,14 +65,14 @@ test('a return to the foreground registers only a changed token', async () => {
 
 test('a blocked permission leads to the system settings', async () => {
   const app = await renderSettings({ permission: 'blocked' });
-  await pressControl('Open phone settings');
+  await pressButton('Open phone settings');
   expect(app.adapters.openSystemSettings).toHaveBeenCalled();
 });
 
 test('a failed registration is shown', async () => {
   const app = await renderSettings();
   app.notifications.getPushRegistration.mockRejectedValue(new Error('No push service'));
-  await pressControl(PUSH_SWITCH, 'switch');
+  await pressControl('switch', PUSH_SWITCH);
   expect(screen.getByText(/couldn’t be set up for notifications/)).toBeOnTheScreen();
 });
 

@@ -1,28 +1,29 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { fillFields, pressControl, renderWithoutAgenda } from '@/test/account';
 import { TEST_PASSWORD } from '@/test/fakeApi/FakeApi';
+import { fillFields, pressButton, pressControl } from '@/test/interactions';
+import { renderPage } from '@/test/renderApp';
 import { advanceTime } from '@/test/testDevice';
 
 function renderSettings() {
-  return renderWithoutAgenda({ url: '/settings' });
+  return renderPage('/settings');
 }
 
 async function pickOption(rowName: RegExp, searchText: string, optionName: RegExp) {
-  await pressControl(rowName);
+  await pressButton(rowName);
   fireEvent.changeText(screen.getByRole('searchbox'), searchText);
   await advanceTime();
-  await pressControl(optionName, 'radio');
+  await pressControl('radio', optionName);
 }
 
 describe('preferences', () => {
   test('the profile saves a name and a profession', async () => {
     const app = await renderSettings();
-    await pressControl(/Anna Moreau/);
+    await pressButton(/Anna Moreau/);
     fillFields({ 'Your name': 'Anna Roux' });
-    await pressControl('Dietitian', 'radio');
-    await pressControl('Save');
+    await pressControl('radio', 'Dietitian');
+    await pressButton('Save');
     expect(app.server.data.practitioner).toMatchObject({
       display_name: 'Anna Roux',
       profession: 'dietetics',
@@ -32,8 +33,8 @@ describe('preferences', () => {
   test('a language applies at once, offline too', async () => {
     const app = await renderSettings();
     await app.setOffline(true);
-    await pressControl(/Language/);
-    await pressControl('Français', 'radio');
+    await pressButton(/Language/);
+    await pressControl('radio', 'Français');
     expect(screen.getByRole('heading', { name: 'Réglages' })).toBeOnTheScreen();
   });
 
@@ -41,7 +42,7 @@ describe('preferences', () => {
     const app = await renderSettings();
     await pickOption(/Time zone/, 'portugal', /Lisbon/);
     expect(app.server.data.practitioner.timezone).toBe('Europe/Paris');
-    await pressControl('Change time zone');
+    await pressButton('Change time zone');
     expect(app.server.data.practitioner.timezone).toBe('Europe/Lisbon');
   });
 
@@ -49,7 +50,7 @@ describe('preferences', () => {
     const app = await renderSettings();
     await pickOption(/Currency/, 'yen', /JPY/);
     expect(screen.getByText(/keep their currency.*€60 becomes JP¥6,000/)).toBeOnTheScreen();
-    await pressControl('Change currency');
+    await pressButton('Change currency');
     expect(app.server.data.practitioner.currency).toBe('JPY');
   });
 
@@ -61,7 +62,7 @@ describe('preferences', () => {
 
   test('email notices can be turned off', async () => {
     const app = await renderSettings();
-    await pressControl(/Email me/, 'switch');
+    await pressControl('switch', /Email me/);
     expect(app.server.data.practitioner.notify_by_email).toBe(false);
   });
 });
@@ -79,10 +80,10 @@ test.each(['Change email address', 'Change password', 'Export all data', 'Delete
 
 describe('credentials', () => {
   test('a wrong current password is shown and the input is kept', async () => {
-    const app = await renderWithoutAgenda({ url: '/change-password' });
+    const app = await renderPage('/change-password');
     app.server.fail('POST', '/auth/password', 403, 'invalid_password');
     fillFields({ 'Current password': 'wrong', 'New password': 'a new password' });
-    await pressControl('Save');
+    await pressButton('Save');
     expect(screen.getByText('This password is incorrect.')).toBeOnTheScreen();
     expect(screen.getByLabelText('New password')).toHaveDisplayValue('a new password');
   });
@@ -93,9 +94,9 @@ describe('credentials', () => {
       app.server.data.practitioner.email = body.email;
       return [204];
     });
-    await pressControl(/Change email address/);
+    await pressButton(/Change email address/);
     fillFields({ 'New email address': 'new@example.com', Password: TEST_PASSWORD });
-    await pressControl('Save');
+    await pressButton('Save');
     expect(screen.getByRole('button', { name: /Change email address/ })).toHaveTextContent(
       /new@example.com/,
     );
@@ -105,8 +106,8 @@ describe('credentials', () => {
 describe('sign-out', () => {
   test('revokes the session and erases local data', async () => {
     const app = await renderSettings();
-    await pressControl(/Sign out/);
-    await pressControl('Sign out');
+    await pressButton(/Sign out/);
+    await pressButton('Sign out');
     expect(app.getPathname()).toBe('/sign-in');
     expect(app.server.getRequests('POST', '/auth/logout')).toHaveLength(1);
     expect(await AsyncStorage.getAllKeys()).toEqual([]);
@@ -115,16 +116,16 @@ describe('sign-out', () => {
   test('warns about a queued write', async () => {
     const app = await renderSettings();
     await app.setOffline(true);
-    await pressControl(/Email me/, 'switch');
-    await pressControl(/Sign out/);
+    await pressControl('switch', /Email me/);
+    await pressButton(/Sign out/);
     expect(screen.getByText('1 change will be lost')).toBeOnTheScreen();
   });
 
   test('warns about a rejected write', async () => {
     const app = await renderSettings();
     app.server.fail('PATCH', '/practitioner', 409, 'edit_conflict');
-    await pressControl(/Email me/, 'switch');
-    await pressControl(/Sign out/);
+    await pressControl('switch', /Email me/);
+    await pressButton(/Sign out/);
     expect(screen.getByText('1 change will be lost')).toBeOnTheScreen();
   });
 });
@@ -132,31 +133,31 @@ describe('sign-out', () => {
 describe('account deletion', () => {
   async function submitDeletion(confirmation: string) {
     fillFields({ 'Type DELETE to confirm': confirmation, Password: TEST_PASSWORD });
-    await pressControl('Delete my account');
+    await pressButton('Delete my account');
   }
 
   test('offers the export first', async () => {
-    const app = await renderWithoutAgenda({ url: '/delete-account' });
-    await pressControl(/Export your data first/);
+    const app = await renderPage('/delete-account');
+    await pressButton(/Export your data first/);
     expect(app.getPathname()).toBe('/export-practice');
   });
 
   test('needs the typed word', async () => {
-    const app = await renderWithoutAgenda({ url: '/delete-account' });
+    const app = await renderPage('/delete-account');
     await submitDeletion('yes');
     expect(screen.getByText('Type the word DELETE.')).toBeOnTheScreen();
     expect(app.server.getRequests('DELETE', '/practitioner')).toEqual([]);
   });
 
   test('keeps the session after a wrong password', async () => {
-    const app = await renderWithoutAgenda({ url: '/delete-account' });
+    const app = await renderPage('/delete-account');
     app.server.fail('DELETE', '/practitioner', 403, 'invalid_password');
     await submitDeletion('DELETE');
     expect(screen.getByText('This password is incorrect.')).toBeOnTheScreen();
   });
 
   test('erases local data and says that the account is deleted', async () => {
-    const app = await renderWithoutAgenda({ url: '/delete-account' });
+    const app = await renderPage('/delete-account');
     app.server.on('DELETE', '/practitioner', () => {
       app.server.revokeSession();
       return [204];

@@ -7,6 +7,7 @@ import { Text } from '@/components/ui/Text';
 import { useAppointment } from '@/hooks/data/useAppointments';
 import { useWrites } from '@/hooks/data/useWrites';
 import { buildAppointment, buildClient, DEFAULT_SERVICE_ID } from '@/test/factories';
+import { pressButton } from '@/test/interactions';
 import { renderApp } from '@/test/renderApp';
 import { advanceTime } from '@/test/testDevice';
 
@@ -46,11 +47,6 @@ function renderEditor() {
     data: { clients: [client], appointments: [appointment] },
     routes: { '(app)/(tabs)/agenda': EditorScreen },
   });
-}
-
-async function pressButton(name) {
-  fireEvent.press(screen.getByRole('button', { name }));
-  await advanceTime();
 }
 
 async function renderConflict() {
