@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ModalScreen } from '@/components/appointments/ModalScreen';
-import { EditorLoader } from '@/components/practice/EditorLoader';
+import { EditorLoader } from '@/components/form/EditorLoader';
 import { Button } from '@/components/ui/Button';
+import { ModalScreen } from '@/components/ui/ModalScreen';
 import { StatusMessage } from '@/components/ui/StatusMessage';
 import { useAppointment } from '@/hooks/data/useAppointments';
 import { navigateBack } from '@/services/navigation';

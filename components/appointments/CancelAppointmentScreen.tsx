@@ -4,12 +4,12 @@ import { View } from 'react-native';
 
 import { AppointmentFormLoader } from '@/components/appointments/AppointmentFormLoader';
 import { AppointmentSummaryCard } from '@/components/appointments/AppointmentSummaryCard';
-import { ModalScreen } from '@/components/appointments/ModalScreen';
 import { NotifyClientSwitch } from '@/components/appointments/NotifyClientSwitch';
 import { FormTextField } from '@/components/form/FormTextField';
 import { SubmitButton } from '@/components/form/SubmitButton';
 import { SeriesScopeChoice } from '@/components/series/SeriesScopeChoice';
 import { Button } from '@/components/ui/Button';
+import { ModalScreen } from '@/components/ui/ModalScreen';
 import { Text } from '@/components/ui/Text';
 import { showSuccess } from '@/hooks/appointments/showSuccess';
 import { useClientNotice } from '@/hooks/appointments/useClientNotice';

@@ -3,13 +3,13 @@ import { useTranslation } from 'react-i18next';
 
 import { AppointmentFormLoader } from '@/components/appointments/AppointmentFormLoader';
 import { AppointmentSummaryCard } from '@/components/appointments/AppointmentSummaryCard';
-import { ModalScreen } from '@/components/appointments/ModalScreen';
 import { FreeTimeChips } from '@/components/appointments/FreeTimeChips';
 import { NotifyClientSwitch } from '@/components/appointments/NotifyClientSwitch';
 import { OverlapNotice } from '@/components/appointments/OverlapNotice';
 import { WhenRows } from '@/components/appointments/WhenRows';
 import { SeriesScopeChoice } from '@/components/series/SeriesScopeChoice';
 import { Button } from '@/components/ui/Button';
+import { ModalScreen } from '@/components/ui/ModalScreen';
 import { Section } from '@/components/ui/Section';
 import { useMove } from '@/hooks/appointments/useMove';
 import { usePractitioner } from '@/hooks/data/usePractitioner';

@@ -2,10 +2,10 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { FormLoader } from '@/components/appointments/FormLoader';
-import { ModalScreen } from '@/components/appointments/ModalScreen';
 import { NewAppointmentForm } from '@/components/appointments/NewAppointmentForm';
 import { Button } from '@/components/ui/Button';
+import { ModalLoader } from '@/components/ui/ModalLoader';
+import { ModalScreen } from '@/components/ui/ModalScreen';
 import { StatusMessage } from '@/components/ui/StatusMessage';
 import type { StartParameters } from '@/hooks/appointments/useDefaultStart';
 import { useClients } from '@/hooks/data/useClients';
@@ -62,12 +62,12 @@ export function NewAppointmentScreen({
   }
 
   return (
-    <FormLoader title={title} query={clientsQuery}>
+    <ModalLoader title={title} query={clientsQuery}>
       {(clients) => (
-        <FormLoader title={title} query={servicesQuery}>
+        <ModalLoader title={title} query={servicesQuery}>
           {(services) => renderForm(clients, services)}
-        </FormLoader>
+        </ModalLoader>
       )}
-    </FormLoader>
+    </ModalLoader>
   );
 }

@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { AppointmentRow } from '@/components/appointments/AppointmentRow';
 import { NotifyClientRow } from '@/components/appointments/NotifyClientSwitch';
 import { CancellationsScreen } from '@/components/availability/CancellationsScreen';
-import { EditorLoader } from '@/components/practice/EditorLoader';
+import { EditorLoader } from '@/components/form/EditorLoader';
 import { Button } from '@/components/ui/Button';
 import { PageHeader } from '@/components/ui/PageHeader';
 import { QueryContent } from '@/components/ui/QueryContent';

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ExtraHoursEditor } from '@/components/availability/ExtraHoursEditor';
-import { EditorLoader } from '@/components/practice/EditorLoader';
+import { EditorLoader } from '@/components/form/EditorLoader';
 import { useExtraHours } from '@/hooks/data/useAvailability';
 
 export function EditExtraHoursScreen({ extraHoursId }: { extraHoursId: string }): ReactElement {

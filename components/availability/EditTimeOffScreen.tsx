@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { TimeOffEditor } from '@/components/availability/TimeOffEditor';
-import { EditorLoader } from '@/components/practice/EditorLoader';
+import { EditorLoader } from '@/components/form/EditorLoader';
 import { useTimeOff } from '@/hooks/data/useAvailability';
 
 export function EditTimeOffScreen({ timeOffId }: { timeOffId: string }): ReactElement {

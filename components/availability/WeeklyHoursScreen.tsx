@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { WeeklyHoursField } from '@/components/availability/WeeklyHoursField';
-import { EditorLoader } from '@/components/practice/EditorLoader';
+import { EditorLoader } from '@/components/form/EditorLoader';
 import { EditorScreen } from '@/components/practice/EditorScreen';
 import { useAvailability } from '@/hooks/data/useAvailability';
 import { useWrites } from '@/hooks/data/useWrites';

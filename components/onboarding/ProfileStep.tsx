@@ -1,18 +1,16 @@
 import type { ReactElement } from 'react';
 import { useController, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { FormTextField } from '@/components/form/FormTextField';
 import { CountryRow } from '@/components/settings/CountryRow';
 import { CurrencyRow } from '@/components/settings/CurrencyRow';
+import { ProfessionPicker } from '@/components/settings/ProfessionPicker';
 import { TimezoneRow } from '@/components/settings/TimezoneRow';
-import { Chip } from '@/components/ui/Chip';
 import { FieldError } from '@/components/ui/FieldError';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { Section } from '@/components/ui/Section';
 import type { ProfileInput, ProfileValues } from '@/utils/onboarding';
-import { PROFESSIONS } from '@/utils/profileSchema';
 
 interface ProfileStepProps {
   control: Control<ProfileInput, unknown, ProfileValues>;
@@ -42,30 +40,11 @@ export function ProfileStep({ control }: ProfileStepProps): ReactElement {
         autoCorrect={false}
         enterKeyHint="done"
       />
-      <Section title={t('settings.profile.profession')}>
-        {profession.fieldState.invalid && (
-          <FieldError message={t('onboarding.profile.professionRequired')} />
-        )}
-        <View
-          role="radiogroup"
-          aria-label={t('settings.profile.profession')}
-          className="flex-row flex-wrap gap-2"
-        >
-          {PROFESSIONS.map((value) => (
-            <Chip
-              key={value}
-              label={t(
-                value === 'other'
-                  ? 'settings.profile.otherProfession'
-                  : `common.profession.${value}`,
-              )}
-              isSelected={profession.field.value === value}
-              onPress={() => profession.field.onChange(value)}
-              className="max-w-full"
-            />
-          ))}
-        </View>
-      </Section>
+      <ProfessionPicker
+        value={profession.field.value}
+        error={profession.fieldState.error && t('onboarding.profile.professionRequired')}
+        onChange={profession.field.onChange}
+      />
       <Section title={t('onboarding.profile.region')}>
         {regionFields.map(
           ({ label, error }) =>

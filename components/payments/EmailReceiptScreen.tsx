@@ -5,9 +5,9 @@ import { useTranslation } from 'react-i18next';
 import { FormEmailField } from '@/components/form/FormEmailField';
 import { SubmitButton } from '@/components/form/SubmitButton';
 import { OfflineReason } from '@/components/payments/OfflineReason';
-import { PaymentModalLoader } from '@/components/payments/PaymentModalLoader';
 import { ReceiptCard } from '@/components/payments/ReceiptCard';
 import { Card } from '@/components/ui/Card';
+import { ModalLoader } from '@/components/ui/ModalLoader';
 import { PageHeader } from '@/components/ui/PageHeader';
 import { Screen } from '@/components/ui/Screen';
 import { SwitchRow } from '@/components/ui/SwitchRow';
@@ -31,18 +31,18 @@ export function EmailReceiptScreen({ paymentId }: { paymentId: string }): ReactE
   const clientsQuery = useClients();
   useEffect(() => suppressToasts(), []);
   return (
-    <PaymentModalLoader title={title} query={paymentQuery}>
+    <ModalLoader title={title} query={paymentQuery}>
       {(payment) => (
-        <PaymentModalLoader title={title} query={clientsQuery}>
+        <ModalLoader title={title} query={clientsQuery}>
           {(clients) => (
             <ReceiptEmailForm
               payment={payment}
               client={clients.find(({ id }) => id === payment.client_id)}
             />
           )}
-        </PaymentModalLoader>
+        </ModalLoader>
       )}
-    </PaymentModalLoader>
+    </ModalLoader>
   );
 }
 

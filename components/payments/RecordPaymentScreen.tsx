@@ -2,9 +2,9 @@ import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ManualPaymentForm } from '@/components/payments/ManualPaymentForm';
-import { PaymentModalLoader } from '@/components/payments/PaymentModalLoader';
 import { PaymentSuccessScreen } from '@/components/payments/PaymentSuccessScreen';
 import { UnconfirmedPaymentScreen } from '@/components/payments/UnconfirmedPaymentScreen';
+import { ModalLoader } from '@/components/ui/ModalLoader';
 import { useAppointment } from '@/hooks/data/useAppointments';
 import { useUnconfirmedPayment } from '@/hooks/payments/usePayments';
 import { cardApprovals } from '@/services/payments/paymentEvents';
@@ -36,8 +36,8 @@ export function RecordPaymentScreen({ appointmentId }: { appointmentId: string }
   }
 
   return (
-    <PaymentModalLoader title={t('payments.form.recordTitle')} query={query}>
+    <ModalLoader title={t('payments.form.recordTitle')} query={query}>
       {renderStep}
-    </PaymentModalLoader>
+    </ModalLoader>
   );
 }

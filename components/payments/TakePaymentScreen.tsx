@@ -5,9 +5,9 @@ import { CardAmountScreen } from '@/components/payments/CardAmountScreen';
 import { CardBlockerScreen } from '@/components/payments/CardBlockerScreen';
 import { CardFailureScreen } from '@/components/payments/CardFailureScreen';
 import { CardTapScreen } from '@/components/payments/CardTapScreen';
-import { PaymentModalLoader } from '@/components/payments/PaymentModalLoader';
 import { PaymentSuccessScreen } from '@/components/payments/PaymentSuccessScreen';
 import { UnconfirmedPaymentScreen } from '@/components/payments/UnconfirmedPaymentScreen';
+import { ModalLoader } from '@/components/ui/ModalLoader';
 import { useAppointment } from '@/hooks/data/useAppointments';
 import { useCardPayment } from '@/hooks/payments/useCardPayment';
 import { useCardReader, type CardReadiness } from '@/hooks/payments/useCardReader';
@@ -19,9 +19,9 @@ export function TakePaymentScreen({ appointmentId }: { appointmentId: string }):
   const { t } = useTranslation();
   useEffect(() => suppressToasts(), []);
   return (
-    <PaymentModalLoader title={t('payments.form.takeTitle')} query={useAppointment(appointmentId)}>
+    <ModalLoader title={t('payments.form.takeTitle')} query={useAppointment(appointmentId)}>
       {(appointment) => <CardPaymentFlow appointment={appointment} />}
-    </PaymentModalLoader>
+    </ModalLoader>
   );
 }
 
@@ -72,8 +72,8 @@ function CardPaymentFlow({ appointment }: { appointment: Appointment }): ReactEl
   }
 
   return (
-    <PaymentModalLoader title={t('payments.form.takeTitle')} query={readinessQuery}>
+    <ModalLoader title={t('payments.form.takeTitle')} query={readinessQuery}>
       {renderStart}
-    </PaymentModalLoader>
+    </ModalLoader>
   );
 }

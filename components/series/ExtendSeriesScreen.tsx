@@ -1,14 +1,14 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { FormLoader } from '@/components/appointments/FormLoader';
-import { ModalScreen } from '@/components/appointments/ModalScreen';
 import { NotifyClientSwitch } from '@/components/appointments/NotifyClientSwitch';
 import { SeriesLengthFields } from '@/components/series/SeriesLengthFields';
 import { SeriesPreview } from '@/components/series/SeriesPreview';
 import { SeriesSubmitButton } from '@/components/series/SeriesSubmitButton';
 import { Avatar } from '@/components/ui/Avatar';
 import { Button } from '@/components/ui/Button';
+import { ModalLoader } from '@/components/ui/ModalLoader';
+import { ModalScreen } from '@/components/ui/ModalScreen';
 import { Row } from '@/components/ui/Row';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { Text } from '@/components/ui/Text';
@@ -28,9 +28,9 @@ import { getFullName } from '@/utils/text';
 export function ExtendSeriesScreen({ seriesId }: { seriesId: string }): ReactElement {
   const { t } = useTranslation();
   return (
-    <FormLoader title={t('series.extension.title')} query={useSeries(seriesId)}>
+    <ModalLoader title={t('series.extension.title')} query={useSeries(seriesId)}>
       {(series) => <ExtensionForm series={series} />}
-    </FormLoader>
+    </ModalLoader>
   );
 }
 

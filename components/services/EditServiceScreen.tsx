@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { EditorLoader } from '@/components/practice/EditorLoader';
+import { EditorLoader } from '@/components/form/EditorLoader';
 import { ServiceEditor } from '@/components/services/ServiceEditor';
 import { useServices } from '@/hooks/data/useServices';
 

@@ -2,9 +2,8 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/Button';
-import { PageHeader } from '@/components/ui/PageHeader';
-import { QueryContent } from '@/components/ui/QueryContent';
-import { Screen } from '@/components/ui/Screen';
+import { ModalLoader } from '@/components/ui/ModalLoader';
+import { ModalScreen } from '@/components/ui/ModalScreen';
 import { StatusMessage } from '@/components/ui/StatusMessage';
 import type { DataResult } from '@/hooks/data/dataResult';
 import { navigateBack } from '@/services/navigation';
@@ -31,14 +30,14 @@ export function EditorLoader<Data, Value>({
 
   if (initialValue !== undefined) return children(initialValue);
   return (
-    <Screen header={<PageHeader title={title} dismissal="close" />}>
-      <QueryContent query={query}>
-        {() => (
+    <ModalLoader title={title} query={query}>
+      {() => (
+        <ModalScreen title={title}>
           <StatusMessage icon="search" title={t('errors.code.not_found')}>
             <Button label={t('common.back')} onPress={navigateBack} />
           </StatusMessage>
-        )}
-      </QueryContent>
-    </Screen>
+        </ModalScreen>
+      )}
+    </ModalLoader>
   );
 }
