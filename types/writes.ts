@@ -61,6 +61,15 @@ export type QueuedWrite = Write & {
   queuedAt: string;
 };
 
+/** A half-written note. */
+export interface StoredDraft {
+  text: string;
+  /** The saved notes from which `text` was started. */
+  baseNotes: string | null;
+  /** Whom the note is about, when the draft's key has no id to say it. */
+  subject?: string;
+}
+
 export interface Rejection {
   code: ApiErrorCode;
   /** The id of the rejected write that this one depends on. It was then never sent itself. */

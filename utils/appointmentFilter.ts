@@ -43,28 +43,27 @@ export function matchesFilter(appointment: Appointment, filter: AppointmentFilte
   return intersectsRange(appointment, filter);
 }
 
-function getMonthRange(monthStart: LocalDate, timezone: string): TimeRange {
+function getMonthRange(monthStart: LocalDate, monthCount: number, timezone: string): TimeRange {
   return {
     from: toInstant(monthStart, '00:00', timezone),
-    to: toInstant(addMonths(monthStart, 1), '00:00', timezone),
+    to: toInstant(addMonths(monthStart, monthCount), '00:00', timezone),
   };
 }
 
-/** The calendar months of `timezone` that intersect `range`. */
-export function listMonthRanges(range: TimeRange, timezone: string): TimeRange[] {
-  const lastDate = toLocalDate(new Date(Date.parse(range.to) - 1), timezone);
+/** The UTC months that intersect `range`. In UTC, cached months outlive a change of timezone. */
+export function listMonthRanges(range: TimeRange): TimeRange[] {
+  const lastDate = toLocalDate(new Date(Date.parse(range.to) - 1), 'UTC');
   const monthRanges: TimeRange[] = [];
-  let monthStart = getMonthStart(toLocalDate(range.from, timezone));
+  let monthStart = getMonthStart(toLocalDate(range.from, 'UTC'));
   for (; monthStart <= lastDate; monthStart = addMonths(monthStart, 1)) {
-    monthRanges.push(getMonthRange(monthStart, timezone));
+    monthRanges.push(getMonthRange(monthStart, 1, 'UTC'));
   }
   return monthRanges;
 }
 
-/** The months that stay readable offline. */
+/** The UTC months that cover the calendar months of `timezone` that stay readable offline. */
 export function listOfflineMonthRanges(now: Date, timezone: string): TimeRange[] {
-  const currentMonthStart = getMonthStart(toLocalDate(now, timezone));
-  return Array.from({ length: OFFLINE_MONTHS_BACK + 1 + OFFLINE_MONTHS_AHEAD }, (_, index) =>
-    getMonthRange(addMonths(currentMonthStart, index - OFFLINE_MONTHS_BACK), timezone),
-  );
+  const monthStart = addMonths(getMonthStart(toLocalDate(now, timezone)), -OFFLINE_MONTHS_BACK);
+  const monthCount = OFFLINE_MONTHS_BACK + 1 + OFFLINE_MONTHS_AHEAD;
+  return listMonthRanges(getMonthRange(monthStart, monthCount, timezone));
 }

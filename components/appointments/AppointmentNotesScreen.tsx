@@ -21,8 +21,8 @@ export function AppointmentNotesScreen({ appointmentId }: { appointmentId: strin
           title={title}
           subject={joinDetails(appointment.client_name, formatShortDay(appointment.starts_at))}
           draftKey={getNotesDraftKey(appointment.id)}
-          initialNotes={appointment.notes ?? ''}
-          onSave={(notes) => updateRecord('appointments', appointment, { notes: notes || null })}
+          record={appointment}
+          onSave={(record, notes) => updateRecord('appointments', record, { notes: notes || null })}
         >
           <PreviousNote appointment={appointment} />
         </NotesEditorScreen>

@@ -4,15 +4,15 @@ import { useTranslation } from 'react-i18next';
 import { AppointmentFormLoader } from '@/components/appointments/AppointmentFormLoader';
 import { AppointmentSummaryCard } from '@/components/appointments/AppointmentSummaryCard';
 import { ClientField } from '@/components/appointments/ClientField';
-import { ModalScreen } from '@/components/appointments/ModalScreen';
-import { NotesField } from '@/components/appointments/NotesField';
 import { NotifyClientSwitch } from '@/components/appointments/NotifyClientSwitch';
 import { SaveAppointmentButton } from '@/components/appointments/SaveAppointmentButton';
 import { ServiceField } from '@/components/appointments/ServiceField';
 import { WhenField } from '@/components/appointments/WhenField';
 import { FormAmountField } from '@/components/form/FormAmountField';
 import { FormTextField } from '@/components/form/FormTextField';
+import { NotesField } from '@/components/notes/NotesField';
 import { SeriesScopeChoice } from '@/components/series/SeriesScopeChoice';
+import { ModalScreen } from '@/components/ui/ModalScreen';
 import { showSuccess } from '@/hooks/appointments/showSuccess';
 import { useAppointmentSelection } from '@/hooks/appointments/useAppointmentSelection';
 import { useEditAppointment, type EditedDetails } from '@/hooks/appointments/useEditAppointment';
@@ -50,9 +50,9 @@ function EditForm({ appointment }: { appointment: Appointment }): ReactElement {
     serviceId: appointment.service_id,
     range: getAppointmentRange(appointment),
   });
-  const { check, scope, notice, save } = useEditAppointment(appointment, selection);
+  const draft = useDraft(getNotesDraftKey(appointment.id), appointment);
+  const { check, scope, notice, save } = useEditAppointment(draft.baseRecord, selection);
   const timeError = getTimeError(selection.range, appointment.status, useNow());
-  const draft = useDraft(getNotesDraftKey(appointment.id));
 
   const isCancelled = appointment.status === 'cancelled';
   const priceCents = isCancelled && !appointment.has_late_fee ? 0 : appointment.price_cents;
@@ -125,7 +125,13 @@ function EditForm({ appointment }: { appointment: Appointment }): ReactElement {
         hint={isCancelled ? t('appointments.form.lateFeeHint') : undefined}
       />
       {!appointment.client_deleted && (
-        <NotesField control={form.control} name="notes" draft={draft} />
+        <NotesField
+          control={form.control}
+          name="notes"
+          label={t('appointments.notes.title')}
+          placeholder={t('appointments.notes.placeholder')}
+          draft={draft}
+        />
       )}
     </ModalScreen>
   );

@@ -2,16 +2,16 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ClientField } from '@/components/appointments/ClientField';
-import { ModalScreen } from '@/components/appointments/ModalScreen';
-import { NotesField } from '@/components/appointments/NotesField';
 import { NotifyClientSwitch } from '@/components/appointments/NotifyClientSwitch';
 import { SaveAppointmentButton } from '@/components/appointments/SaveAppointmentButton';
 import { ServiceField } from '@/components/appointments/ServiceField';
 import { WhenField } from '@/components/appointments/WhenField';
+import { NotesField } from '@/components/notes/NotesField';
 import { RepeatRow } from '@/components/series/RepeatRow';
 import { SeriesLengthFields } from '@/components/series/SeriesLengthFields';
 import { SeriesPreview } from '@/components/series/SeriesPreview';
 import { SeriesSubmitButton } from '@/components/series/SeriesSubmitButton';
+import { ModalScreen } from '@/components/ui/ModalScreen';
 import {
   useAppointmentSelection,
   type ClientChoice,
@@ -51,7 +51,11 @@ export function NewAppointmentForm({
     useNewAppointment(selection);
   const timeError = getTimeError(selection.range, 'booked', useNow());
   // Keyed by client, so that a restored draft never lands on someone else's appointment.
-  const draft = useDraft(`new-appointment-notes/${selection.client?.id ?? 'new-client'}`);
+  const draft = useDraft(
+    `new-appointment-notes/${selection.client?.id ?? 'new-client'}`,
+    { notes: null },
+    selection.client?.id ? undefined : selection.client?.name,
+  );
 
   const form = useValidatedForm<{ notes: string }, { notes: string | null }>({
     schema: optionalNotesSchema,
@@ -112,7 +116,15 @@ export function NewAppointmentForm({
         notice={notice}
         lastStartsAt={plan.keptOccurrences.at(-1)?.starts_at ?? selection.range.from}
       />
-      {selection.client && <NotesField control={form.control} name="notes" draft={draft} />}
+      {selection.client && (
+        <NotesField
+          control={form.control}
+          name="notes"
+          label={t('appointments.notes.title')}
+          placeholder={t('appointments.notes.placeholder')}
+          draft={draft}
+        />
+      )}
     </ModalScreen>
   );
 }

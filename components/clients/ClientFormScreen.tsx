@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { BirthDateField } from '@/components/clients/BirthDateField';
@@ -8,10 +9,12 @@ import { FormEmailField } from '@/components/form/FormEmailField';
 import { FormPhoneField } from '@/components/form/FormPhoneField';
 import { FormTextField } from '@/components/form/FormTextField';
 import { SubmitButton } from '@/components/form/SubmitButton';
+import { NotesField } from '@/components/notes/NotesField';
 import { PageHeader } from '@/components/ui/PageHeader';
 import { Screen } from '@/components/ui/Screen';
 import { showSuccess } from '@/hooks/appointments/showSuccess';
 import { useInputFormats } from '@/hooks/clients/useInputFormats';
+import { useDraft } from '@/hooks/data/useDraft';
 import { useWrites } from '@/hooks/data/useWrites';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 import { useToday } from '@/hooks/useToday';
@@ -21,9 +24,11 @@ import {
   buildClientSchema,
   convertClientToValues,
   convertSearchToValues,
+  getClientNotesDraftKey,
   type ClientFields,
   type ClientFormValues,
 } from '@/utils/clientForm';
+import { getFullName } from '@/utils/text';
 
 /** Autofill is off throughout, since it would offer the practitioner's own details. */
 const NAME_PROPS = { autoComplete: 'off', autoCapitalize: 'words', autoCorrect: false } as const;
@@ -58,17 +63,25 @@ export function ClientFormScreen({ client, searchText = '' }: ClientFormScreenPr
   });
   const { control, setFocus } = form;
   const { isDirty, dirtyFields } = form.formState;
-  const leaveScreen = useDiscardGuard(isDirty);
+  const [first_name, last_name] = useWatch({ control, name: ['first_name', 'last_name'] });
+  const draftSubject = initialClient ? undefined : getFullName({ first_name, last_name });
+  const draft = useDraft(
+    getClientNotesDraftKey(initialClient?.id ?? 'new-client'),
+    { notes: initialClient?.notes ?? '' },
+    draftSubject,
+  );
+  const leaveScreen = useDiscardGuard(isDirty, draft.clearDraft);
   const isChangingUsedEmail = dirtyFields.email && initialClient?.email && client?.next_visit_at;
 
   async function saveClient(fields: ClientFields): Promise<void> {
     if (initialClient) {
-      await updateRecord('clients', initialClient, fields);
+      await updateRecord('clients', { ...initialClient, ...draft.baseRecord }, fields);
       leaveScreen();
     } else {
       const { id } = await createRecord('clients', fields);
       leaveScreen(() => router.replace(`/client/${id}`));
     }
+    draft.clearDraft();
     showSuccess(t('common.saved'));
   }
 
@@ -128,12 +141,14 @@ export function ClientFormScreen({ client, searchText = '' }: ClientFormScreenPr
         datePattern={formats.datePattern}
         placeholder={datePlaceholder}
       />
-      <FormTextField
+      {/* A new client's draft follows the name, so the field mounts again when that changes. */}
+      <NotesField
+        key={draftSubject}
         control={control}
         name="notes"
         label={t('clients.notes.title')}
         hint={t('clients.notes.privacy')}
-        multiline
+        draft={draft}
       />
     </Screen>
   );

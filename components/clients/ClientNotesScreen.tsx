@@ -16,8 +16,8 @@ export function ClientNotesScreen({ client }: { client: Client }): ReactElement 
       title={t('clients.notes.screenTitle')}
       subject={getFullName(client)}
       draftKey={getClientNotesDraftKey(client.id)}
-      initialNotes={initialClient.notes}
-      onSave={(notes) => updateRecord('clients', initialClient, { notes })}
+      record={initialClient}
+      onSave={(record, notes) => updateRecord('clients', record, { notes })}
     />
   );
 }

@@ -4,12 +4,15 @@ import { Button } from '@/components/ui/Button';
 import { Screen } from '@/components/ui/Screen';
 import { StatusMessage } from '@/components/ui/StatusMessage';
 import { useSessionActions } from '@/hooks/session/useSessionActions';
-import { useSignOutConfirmation } from '@/hooks/settings/useSignOut';
+import { useSessionManager } from '@/hooks/session/useSessionManager';
+import { buildSignOutConfirmation } from '@/hooks/settings/useSignOut';
 import { useAction } from '@/hooks/useAction';
 
-/** The sign-out confirmation as a screen, because a sheet would open beneath the lock. */
+/** The sign-out confirmation as a screen, for where no sheet can open, as beneath the lock. */
 export function SignOutView({ onCancel }: { onCancel: () => void }): ReactElement {
-  const { title, message, confirmLabel, cancelLabel, isDestructive } = useSignOutConfirmation();
+  const { title, message, confirmLabel, cancelLabel, isDestructive } = buildSignOutConfirmation(
+    useSessionManager().getUnsentCount(),
+  );
   const { run: signOut, isRunning } = useAction(useSessionActions().signOut);
   return (
     <Screen

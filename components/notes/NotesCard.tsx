@@ -47,7 +47,6 @@ function DraftBadge({
   notes,
 }: Pick<NotesCardProps, 'draftKey' | 'notes'>): ReactElement | null {
   const { t } = useTranslation();
-  const { initialDraft = notes } = useDraft(draftKey);
-  if (initialDraft === notes) return null;
+  if (useDraft(draftKey, { notes }).initialDraft === undefined) return null;
   return <Badge tone="warning" icon="edit-3" label={t('clients.notes.unsavedDraft')} />;
 }

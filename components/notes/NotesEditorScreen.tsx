@@ -15,29 +15,35 @@ import { notesSchema } from '@/utils/notesSchema';
 
 const VISIBLE_LINE_COUNT = 10;
 
-interface NotesEditorScreenProps {
+interface NotesEditorScreenProps<T> {
   title: string;
   /** Whose notes these are, such as a client's name. */
   subject: string;
   draftKey: string;
-  /** The saved notes when the editor opened. */
-  initialNotes: string;
-  onSave: (notes: string) => Promise<void>;
+  /** As it was when the editor opened. */
+  record: T;
+  onSave: (baseRecord: T, notes: string) => Promise<void>;
   /** Shown under the field. */
   children?: ReactNode;
 }
 
 /** A modal that edits private notes and keeps a draft of each change. */
-export function NotesEditorScreen({
+export function NotesEditorScreen<T extends { notes: string | null }>({
   title,
   subject,
   draftKey,
-  initialNotes,
+  record,
   onSave,
   children,
-}: NotesEditorScreenProps): ReactElement {
+}: NotesEditorScreenProps<T>): ReactElement {
   const { t } = useTranslation();
-  const { initialDraft = initialNotes, saveDraft, clearDraft } = useDraft(draftKey);
+  const initialNotes = record.notes ?? '';
+  const {
+    initialDraft = initialNotes,
+    baseRecord,
+    saveDraft,
+    clearDraft,
+  } = useDraft(draftKey, record);
   const [isDraftRestored] = useState(initialDraft !== initialNotes);
   const form = useValidatedForm({
     schema: notesSchema,
@@ -48,7 +54,7 @@ export function NotesEditorScreen({
   const leaveScreen = useDiscardGuard(typedNotes !== initialNotes, clearDraft);
 
   async function saveNotes({ notes }: { notes: string }): Promise<void> {
-    await onSave(notes);
+    await onSave(baseRecord, notes);
     clearDraft();
     leaveScreen();
   }

@@ -1,8 +1,10 @@
 import { Redirect } from 'expo-router';
-import { useEffect, type ReactElement, type ReactNode } from 'react';
+import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { SignOutView } from '@/components/lock/SignOutView';
 import { LaunchScreen } from '@/components/shell/LaunchScreen';
+import { Button } from '@/components/ui/Button';
 import { LoadError } from '@/components/ui/LoadError';
 import { Screen } from '@/components/ui/Screen';
 import { usePractitionerState } from '@/hooks/data/usePractitioner';
@@ -18,7 +20,8 @@ export function PracticeGate({ children }: { children: ReactNode }): ReactElemen
 }
 
 function OnboardingGate({ children }: { children: ReactNode }): ReactNode {
-  const { i18n } = useTranslation();
+  const { t, i18n } = useTranslation();
+  const [isSigningOut, setIsSigningOut] = useState(false);
   const { data: practitioner, error, refetch, needsOnboarding } = usePractitionerState();
   const language = practitioner && resolveLanguage(practitioner.language);
 
@@ -28,9 +31,18 @@ function OnboardingGate({ children }: { children: ReactNode }): ReactNode {
 
   if (practitioner) return children;
   if (needsOnboarding) return <Redirect href="/onboarding" />;
+  if (isSigningOut) return <SignOutView onCancel={() => setIsSigningOut(false)} />;
   if (!error) return <LaunchScreen />;
   return (
-    <Screen>
+    <Screen
+      footer={
+        <Button
+          variant="plain"
+          label={t('settings.signOut.action')}
+          onPress={() => setIsSigningOut(true)}
+        />
+      }
+    >
       <LoadError error={error} onRetry={refetch} />
     </Screen>
   );

@@ -1,4 +1,6 @@
-import type { ApiError } from '@/services/api/http';
+import { ApiError } from '@/services/api/http';
+
+export const NOT_FOUND_ERROR = new ApiError({ status: 404, code: 'not_found' });
 
 export interface DataResult<T> {
   /** Undefined only while nothing is known. */

@@ -1,14 +1,14 @@
-import { useQueries, useQuery } from '@tanstack/react-query';
+import { useQueries } from '@tanstack/react-query';
 import { useMemo } from 'react';
 
 import { createDataResult, type DataResult } from '@/hooks/data/dataResult';
 import { useFilteredAppointments } from '@/hooks/data/useFilteredAppointments';
 import { usePractitioner } from '@/hooks/data/usePractitioner';
 import { useStableArray } from '@/hooks/useStableArray';
-import { getAppointmentsQuery, practitionerQuery } from '@/services/cache/queries';
+import { getAppointmentsQuery } from '@/services/cache/queries';
 import type { Appointment } from '@/types/models';
 import { listMonthRanges } from '@/utils/appointmentFilter';
-import { addDays, addMonths, getMonthStart, toInstant, type LocalDate } from '@/utils/dates';
+import { addDays, toInstant, type LocalDate } from '@/utils/dates';
 import { mergeRecords } from '@/utils/projection';
 
 /**
@@ -20,8 +20,6 @@ export function useAgendaRange(
   lastDate: LocalDate,
 ): DataResult<Appointment[]> {
   const { timezone } = usePractitioner();
-  // While a timezone change is pending, the cached months still have the stored timezone's bounds.
-  const storedTimezone = useQuery(practitionerQuery).data?.timezone ?? timezone;
   const range = useMemo(
     () => ({
       from: toInstant(firstDate, '00:00', timezone),
@@ -29,10 +27,7 @@ export function useAgendaRange(
     }),
     [firstDate, lastDate, timezone],
   );
-  const queries = useMemo(
-    () => listMonthRanges(range, storedTimezone).map(getAppointmentsQuery),
-    [range, storedTimezone],
-  );
+  const queries = useMemo(() => listMonthRanges(range).map(getAppointmentsQuery), [range]);
   const months = useQueries({ queries });
   const monthLists = useStableArray(months.map((month) => month.data));
   const appointments = useMemo(
@@ -45,10 +40,4 @@ export function useAgendaRange(
     error: months.find((month) => month.error && !month.data)?.error ?? null,
     refetch: () => Promise.all(months.map((month) => month.refetch())),
   });
-}
-
-/** As `useAgendaRange`, for the calendar month that holds `date`. */
-export function useAgendaMonth(date: LocalDate): DataResult<Appointment[]> {
-  const monthStart = getMonthStart(date);
-  return useAgendaRange(monthStart, addDays(addMonths(monthStart, 1), -1));
 }

@@ -2,7 +2,7 @@ import { notifyManager, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useCallback, useMemo, useSyncExternalStore } from 'react';
 import { useShallow } from 'zustand/react/shallow';
 
-import { createDataResult, type DataResult } from '@/hooks/data/dataResult';
+import { createDataResult, NOT_FOUND_ERROR, type DataResult } from '@/hooks/data/dataResult';
 import { useFilteredAppointments } from '@/hooks/data/useFilteredAppointments';
 import { usePatchedRecords } from '@/hooks/data/useProjectedRecords';
 import { useSessionManager } from '@/hooks/session/useSessionManager';
@@ -28,7 +28,7 @@ export function useCachedAppointments(filter: AppointmentFilter): Appointment[] 
   return useSyncExternalStore(subscribe, () => selectAppointments(undefined));
 }
 
-/** From any cached list or pending write, and otherwise from the server. */
+/** From any cached list or pending write, and otherwise from the server. Deleted: `not_found`. */
 export function useAppointment(appointmentId: string): DataResult<Appointment> {
   const filter = useMemo(() => ({ id: appointmentId }), [appointmentId]);
   const appointment = useFilteredAppointments(useCachedAppointments(filter), filter)?.[0];
@@ -39,7 +39,7 @@ export function useAppointment(appointmentId: string): DataResult<Appointment> {
   });
   const sessionManager = useSessionManager();
   return createDataResult(appointment, {
-    error: query.error,
+    error: query.data?.length === 0 ? NOT_FOUND_ERROR : query.error,
     refetch: appointment
       ? () => sessionManager.getAccount().refreshRecord('appointments', appointmentId)
       : query.refetch,

@@ -36,7 +36,7 @@ export function useBackgroundSync(): void {
     if (canSync) return sessionManager.getAccount().startSync();
   }, [sessionManager, canSync, foregroundCount]);
 
-  // The months are unknown until the practitioner is, and their bounds follow the timezone.
+  // The offline months follow the practitioner's timezone, which is unknown at first.
   useEffect(() => {
     if (timezone) prefetchOfflineData(queryClient);
   }, [queryClient, timezone]);

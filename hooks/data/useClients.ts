@@ -1,12 +1,9 @@
 import { useQuery } from '@tanstack/react-query';
 
-import { createDataResult, type DataResult } from '@/hooks/data/dataResult';
+import { createDataResult, NOT_FOUND_ERROR, type DataResult } from '@/hooks/data/dataResult';
 import { useProjectedRecords } from '@/hooks/data/useProjectedRecords';
-import { ApiError } from '@/services/api/http';
 import { clientsQuery } from '@/services/cache/queries';
 import type { Client } from '@/types/models';
-
-const NOT_FOUND_ERROR = new ApiError({ status: 404, code: 'not_found' });
 
 /** Every client, archived ones included, in no particular order. */
 export function useClients(): DataResult<Client[]> {

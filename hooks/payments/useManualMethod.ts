@@ -1,18 +1,23 @@
 import { useState } from 'react';
 
-import { useDraft } from '@/hooks/data/useDraft';
+import { useSessionManager } from '@/hooks/session/useSessionManager';
 import { MANUAL_METHOD_NAMES, type ManualMethodName } from '@/utils/payments';
 
-/** Starts from the last choice, which is stored as a draft: per account, and erased at sign-out. */
+const PREFERENCE_KEY = 'payment-method';
+
+/** Starts from the account's last choice on this phone. */
 export function useManualMethod(): [ManualMethodName, (name: ManualMethodName) => void] {
-  const { initialDraft, saveDraft } = useDraft('payment-method');
+  const sessionManager = useSessionManager();
+  const [{ preferences }] = useState(() => sessionManager.getAccount());
   const [methodName, setMethodName] = useState(
-    MANUAL_METHOD_NAMES.find((name) => name === initialDraft) ?? 'cash',
+    MANUAL_METHOD_NAMES.find((name) => name === preferences.get(PREFERENCE_KEY)) ?? 'cash',
   );
 
   function selectMethod(name: ManualMethodName): void {
     setMethodName(name);
-    saveDraft(name);
+    preferences
+      .set(PREFERENCE_KEY, name)
+      .catch((error: unknown) => console.warn('Failed to store the payment method', error));
   }
 
   return [methodName, selectMethod];

@@ -1,15 +1,11 @@
-import { useTranslation } from 'react-i18next';
+import { t } from 'i18next';
 
-import { useSyncState } from '@/hooks/data/useSyncState';
-import { useSessionActions } from '@/hooks/session/useSessionActions';
+import { useSessionManager } from '@/hooks/session/useSessionManager';
 import { useAction } from '@/hooks/useAction';
 import { askConfirmation, type ConfirmationRequest } from '@/stores/confirmation';
 
-/** The question before a sign-out. It warns when writes are pending or not saved. */
-export function useSignOutConfirmation(): Required<ConfirmationRequest> {
-  const { t } = useTranslation();
-  const { pendingCount, notSavedCount } = useSyncState();
-  const unsentCount = pendingCount + notSavedCount;
+/** The question before a sign-out. It warns when writes or drafts would be lost. */
+export function buildSignOutConfirmation(unsentCount: number): Required<ConfirmationRequest> {
   const cancelLabel = t('settings.signOut.cancel');
 
   if (unsentCount === 0) {
@@ -32,9 +28,9 @@ export function useSignOutConfirmation(): Required<ConfirmationRequest> {
 
 /** Asks for confirmation, then signs out. */
 export function useSignOut(): { run: () => Promise<void> } {
-  const confirmation = useSignOutConfirmation();
-  const { signOut } = useSessionActions();
+  const sessionManager = useSessionManager();
   return useAction(async () => {
-    if (await askConfirmation(confirmation)) await signOut();
+    const confirmation = buildSignOutConfirmation(sessionManager.getUnsentCount());
+    if (await askConfirmation(confirmation)) await sessionManager.signOut();
   });
 }

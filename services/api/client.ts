@@ -34,6 +34,10 @@ api.interceptors.response.use(undefined, async (error: unknown) => {
 api.interceptors.response.use(
   (response) => {
     reportRequestSuccess();
+    const activeCredentials = getActiveCredentials();
+    // The cache now belongs to a later sign-in, possibly of another account.
+    if (activeCredentials && activeCredentials !== response.config.credentials)
+      throw new ApiError({ status: 401, code: 'unknown_error' });
     return response;
   },
   (error: unknown) => {

@@ -1,6 +1,6 @@
 import type { Query, QueryClient, QueryKey } from '@tanstack/react-query';
 
-import { offlineQueryKeys } from '@/services/cache/queryKeys';
+import { isOfflineQueryKey } from '@/services/cache/queryKeys';
 import type { EncryptedStorage } from '@/services/storage/EncryptedStorage';
 import { Mutex } from '@/utils/mutex';
 
@@ -34,7 +34,7 @@ export class CachePersister {
       else this.storedDataByName.set(name, this.queryClient.setQueryData(queryKey, data));
     }
     this.unsubscribe = this.queryClient.getQueryCache().subscribe(({ type, query }) => {
-      const isOfflineQuery = String((query as Query).queryKey[0]) in offlineQueryKeys;
+      const isOfflineQuery = isOfflineQueryKey((query as Query).queryKey);
       if (isOfflineQuery && (type === 'updated' || type === 'removed'))
         this.schedule(query as Query);
     });

@@ -1,6 +1,5 @@
 import { hashKey, type QueryClient, type QueryKey } from '@tanstack/react-query';
 
-import { toApiError } from '@/services/api/http';
 import {
   getCachedAppointments,
   removeRecord,
@@ -14,6 +13,7 @@ import {
   extraHoursQuery,
   fetchAppointments,
   fetchData,
+  fetchOptionalData,
   getAppointmentsQuery,
   practitionerQuery,
   servicesQuery,
@@ -78,28 +78,28 @@ export async function refreshClientAppointments(
 }
 
 async function refreshClient(queryClient: QueryClient, clientId: string): Promise<void> {
-  try {
-    storeRecord(queryClient, 'clients', await fetchData<Client>(`/clients/${clientId}`));
-  } catch (error) {
-    if (toApiError(error).code !== 'not_found') throw error;
-    removeRecord(queryClient, 'clients', clientId);
-    await refreshClientAppointments(queryClient, clientId);
-  }
+  const client = await fetchOptionalData<Client>(`/clients/${clientId}`, 'not_found');
+  if (client) return storeRecord(queryClient, 'clients', client);
+  removeRecord(queryClient, 'clients', clientId);
+  await refreshClientAppointments(queryClient, clientId);
 }
 
-/** Also refreshes its client, whose last visit and amount due follow from it. */
+/** Also refreshes its client, whose last visit and amount due follow from it. Null if deleted. */
 export async function refreshAppointment(
   queryClient: QueryClient,
   appointmentId: string,
-): Promise<Appointment> {
-  const [previous] = getCachedAppointments(queryClient, { id: appointmentId });
-  const appointment = await fetchData<Appointment>(`/appointments/${appointmentId}`);
-  storeRecord(queryClient, 'appointments', appointment);
-  for (const clientId of new Set([appointment.client_id, (previous ?? appointment).client_id])) {
-    await refreshClient(queryClient, clientId);
-  }
+): Promise<Appointment | null> {
+  const previousRecords = getCachedAppointments(queryClient, { id: appointmentId });
+  const records = await fetchAppointments({ id: appointmentId });
+  updateAppointmentLists(queryClient, (cached) =>
+    records.length > 0
+      ? mergeRecords(cached, records)
+      : cached.filter(({ id }) => id !== appointmentId),
+  );
+  const clientIds = [...records, ...previousRecords].map((record) => record.client_id);
+  for (const clientId of new Set(clientIds)) await refreshClient(queryClient, clientId);
   invalidateDerivedQueries(queryClient);
-  return appointment;
+  return records[0] ?? null;
 }
 
 async function refreshPayment(queryClient: QueryClient, paymentId: string): Promise<void> {

@@ -1,7 +1,7 @@
 import { queryOptions, type QueryObserverOptions } from '@tanstack/react-query';
 
 import { api } from '@/services/api/client';
-import { toApiError } from '@/services/api/http';
+import { toApiError, type ApiErrorCode } from '@/services/api/http';
 import { getAppointmentListKey, offlineQueryKeys } from '@/services/cache/queryKeys';
 import type {
   Agenda,
@@ -22,11 +22,15 @@ export async function fetchData<T>(url: string, params?: object): Promise<T> {
   return (await api.get<T>(url, { params })).data;
 }
 
-async function fetchPractitioner(): Promise<Practitioner | null> {
+/** Null when the server answers with `missingCode`. */
+export async function fetchOptionalData<T>(
+  url: string,
+  missingCode: ApiErrorCode,
+): Promise<T | null> {
   try {
-    return await fetchData<Practitioner>('/practitioner');
+    return await fetchData<T>(url);
   } catch (error) {
-    if (toApiError(error).code === 'onboarding_required') return null;
+    if (toApiError(error).code === missingCode) return null;
     throw error;
   }
 }
@@ -38,7 +42,10 @@ async function fetchClients(cursor?: string): Promise<Client[]> {
 
 export async function fetchAppointments(filter: AppointmentFilter): Promise<Appointment[]> {
   if ('clientId' in filter) return fetchData('/appointments', { client_id: filter.clientId });
-  if ('id' in filter) return [await fetchData<Appointment>(`/appointments/${filter.id}`)];
+  if ('id' in filter) {
+    const record = await fetchOptionalData<Appointment>(`/appointments/${filter.id}`, 'not_found');
+    return record ? [record] : [];
+  }
   if ('isUnseen' in filter) return fetchData('/activity');
   return (await fetchData<Agenda>('/agenda', filter)).appointments;
 }
@@ -46,7 +53,7 @@ export async function fetchAppointments(filter: AppointmentFilter): Promise<Appo
 /** Its data is null before onboarding. */
 export const practitionerQuery = queryOptions({
   queryKey: offlineQueryKeys.practitioner,
-  queryFn: fetchPractitioner,
+  queryFn: () => fetchOptionalData<Practitioner>('/practitioner', 'onboarding_required'),
 });
 
 export const clientsQuery = queryOptions({

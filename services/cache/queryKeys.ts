@@ -11,6 +11,10 @@ export const offlineQueryKeys = {
   appointments: ['appointments'],
 } as const;
 
+export function isOfflineQueryKey(queryKey: readonly unknown[]): boolean {
+  return String(queryKey[0]) in offlineQueryKeys;
+}
+
 /** Prefixes for queries that features define. Events and write answers invalidate them. */
 export const queryKeyPrefixes = {
   payments: ['payments'],

@@ -3,14 +3,17 @@ import { MutationObserver, type QueryClient } from '@tanstack/react-query';
 import type { Credentials } from '@/services/api/credentials';
 import { CachePersister } from '@/services/cache/CachePersister';
 import { refreshAppointment, refreshCache, refreshRecord } from '@/services/cache/cacheRefresh';
+import { getCachedAppointments } from '@/services/cache/cacheUpdates';
+import { clientsQuery } from '@/services/cache/queries';
+import { startQueryRetries } from '@/services/cache/queryRetries';
 import { bookingEvents } from '@/services/events/bookingEvents';
 import { openEventStream } from '@/services/events/eventStream';
-import { DraftStorage } from '@/services/storage/DraftStorage';
 import type { EncryptedStorage } from '@/services/storage/EncryptedStorage';
+import { StoredMap } from '@/services/storage/StoredMap';
 import { sendWrite } from '@/services/writes/sendWrite';
 import { WriteQueue } from '@/services/writes/WriteQueue';
 import type { ChangedResource, StreamEvent } from '@/types/models';
-import type { RejectedWrite, Write } from '@/types/writes';
+import type { RejectedWrite, StoredDraft, Write } from '@/types/writes';
 import { Emitter } from '@/utils/emitter';
 import { Mutex } from '@/utils/mutex';
 
@@ -29,7 +32,8 @@ export class AccountData {
     private readonly queryClient: QueryClient,
     private readonly storage: EncryptedStorage,
     private readonly credentials: Credentials,
-    readonly drafts: DraftStorage,
+    readonly drafts: StoredMap<StoredDraft>,
+    readonly preferences: StoredMap<string>,
   ) {
     this.cachePersister = new CachePersister(queryClient, storage);
     this.writeQueue = new WriteQueue({
@@ -47,11 +51,17 @@ export class AccountData {
     storage: EncryptedStorage,
     credentials: Credentials,
   ): Promise<AccountData> {
-    const drafts = await DraftStorage.load(storage);
-    const account = new AccountData(queryClient, storage, credentials, drafts);
+    const drafts = await StoredMap.load<StoredDraft>(storage, 'drafts/');
+    const preferences = await StoredMap.load<string>(storage, 'preferences/');
+    const account = new AccountData(queryClient, storage, credentials, drafts, preferences);
     await account.writeQueue.load();
     await account.cachePersister.start();
     return account;
+  }
+
+  /** The number of writes and drafts that exist only on this phone. */
+  get unsentCount(): number {
+    return this.writeQueue.size + this.drafts.size;
   }
 
   /** Erases the cache, which the server can supply again. Writes and drafts stay on disk. */
@@ -70,12 +80,17 @@ export class AccountData {
 
   /** Replays the queue, refreshes the cache and follows events until the result is called. */
   startSync(): () => void {
-    void this.synchronize();
-    return openEventStream({
+    void this.writeQueue.replay();
+    const stopQueryRetries = startQueryRetries(this.queryClient);
+    const closeEventStream = openEventStream({
       credentials: this.credentials,
       onEvent: (event) => void this.runRefresh(() => this.handleEvent(event)),
-      onReconnect: () => void this.synchronize(),
+      onGap: () => void this.synchronize(),
     });
+    return () => {
+      stopQueryRetries();
+      closeEventStream();
+    };
   }
 
   refreshRecord(resource: ChangedResource, recordId: string | null): Promise<void> {
@@ -107,9 +122,27 @@ export class AccountData {
   }
 
   private async handleEvent({ type, resource, id }: StreamEvent): Promise<void> {
-    if (type === 'data.changed' || id === null)
+    if (id !== null && resource === 'clients') return this.handleClientChange(id);
+    if (id === null || resource !== 'appointments')
       return refreshRecord(this.queryClient, resource, id);
-    bookingEvents.emit({ type, appointment: await refreshAppointment(this.queryClient, id) });
+    const appointment = await refreshAppointment(this.queryClient, id);
+    if (!appointment) await this.clearDrafts([id]);
+    else if (type !== 'data.changed') bookingEvents.emit({ type, appointment });
+  }
+
+  private async handleClientChange(clientId: string): Promise<void> {
+    await refreshRecord(this.queryClient, 'clients', clientId);
+    const clients = this.queryClient.getQueryData(clientsQuery.queryKey);
+    if (!clients || clients.some(({ id }) => id === clientId)) return;
+    const appointments = getCachedAppointments(this.queryClient, { clientId });
+    await this.clearDrafts([clientId, ...appointments.map(({ id }) => id)]);
+  }
+
+  /** Clears the drafts whose key contains one of `recordIds`. */
+  private async clearDrafts(recordIds: string[]): Promise<void> {
+    for (const key of this.drafts.listKeys()) {
+      if (recordIds.some((id) => key.includes(id))) await this.drafts.delete(key);
+    }
   }
 
   private async sendWrite(write: Write): Promise<void> {
@@ -121,7 +154,7 @@ export class AccountData {
     await this.cachePersister.flush();
     if (write.action === 'delete') {
       const appointmentIds = (write.effects.appointments ?? []).map(({ record }) => record.id);
-      await this.drafts.clearRecordDrafts([write.record.id, ...appointmentIds]);
+      await this.clearDrafts([write.record.id, ...appointmentIds]);
     }
   }
 }

@@ -36,6 +36,11 @@ export class SessionManager {
     return this.account;
   }
 
+  /** The number of writes and drafts that a sign-out would lose. */
+  getUnsentCount(): number {
+    return this.account?.unsentCount ?? 0;
+  }
+
   /** Opens the stored session, if any. It needs no network. */
   restore(): Promise<void> {
     return this.mutex.runExclusive(async () => {
@@ -100,11 +105,11 @@ export class SessionManager {
       onRevoked: () => void this.expireSession(),
     });
     const storage = await EncryptedStorage.open(this.adapters, tokens.account_id);
-    // An answer that arrived after the previous account closed may have been cached.
+    setActiveCredentials(credentials);
+    // An answer that arrived between the two sign-ins may have been cached.
     this.queryClient.clear();
     this.account = await AccountData.open(this.queryClient, storage, credentials);
     this.accountId = tokens.account_id;
-    setActiveCredentials(credentials);
     useSessionStore.setState({ status: 'signedIn', isRestored, isExpired: false });
   }
 
@@ -119,7 +124,7 @@ export class SessionManager {
   private expireSession(): Promise<void> {
     return this.mutex.runExclusive(async () => {
       if (!this.account) return;
-      const hasUnsentData = !this.account.writeQueue.isEmpty || !this.account.drafts.isEmpty;
+      const hasUnsentData = this.account.unsentCount > 0;
       await this.closeAccount(true);
       if (!hasUnsentData) await this.eraseAccount();
     });

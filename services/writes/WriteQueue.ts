@@ -48,8 +48,9 @@ export class WriteQueue {
 
   constructor(private readonly options: WriteQueueOptions) {}
 
-  get isEmpty(): boolean {
-    return this.entries.length + this.unreadableCount === 0;
+  /** Counts pending, rejected and unreadable writes. */
+  get size(): number {
+    return this.entries.length + this.unreadableCount;
   }
 
   async load(): Promise<void> {

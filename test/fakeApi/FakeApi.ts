@@ -101,6 +101,10 @@ export class FakeApi {
     this.streams.forEach((stream) => stream.send(text));
   }
 
+  announceStreamExpiry() {
+    this.streams.forEach((stream) => stream.announceExpiry());
+  }
+
   closeStreams() {
     this.streams.forEach((stream) => stream.close());
     this.streams = [];

@@ -1,6 +1,7 @@
 import { ReadableStream, type ReadableStreamDefaultController } from 'node:stream/web';
 
 const PING_INTERVAL_MS = 15_000;
+const EXPIRY_NOTICE_MS = 10_000;
 
 /** One open connection to `/events`. */
 export class FakeEventStream {
@@ -16,6 +17,11 @@ export class FakeEventStream {
 
   send(text: string) {
     this.controller?.enqueue(new TextEncoder().encode(text));
+  }
+
+  announceExpiry() {
+    this.send(': expiring\n\n');
+    setTimeout(() => this.close(), EXPIRY_NOTICE_MS);
   }
 
   close() {

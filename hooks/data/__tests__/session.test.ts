@@ -15,7 +15,7 @@ const client = buildClient({ notes: 'First' });
 
 function renderSession(options = {}) {
   return renderDataHook(
-    () => ({ clients: useClients().data, draft: useDraft(`client-notes/${client.id}`) }),
+    () => ({ clients: useClients().data, draft: useDraft(`client-notes/${client.id}`, client) }),
     { data: { clients: [client] }, ...options },
   );
 }
@@ -113,6 +113,21 @@ describe('sign-out', () => {
     expect(await app.adapters.secureStorage.getItem(`storage-key.${ACCOUNT_ID}`)).toBeNull();
   });
 
+  test("keeps a late answer out of the next account's cache", async () => {
+    const app = await renderSession();
+    app.server.on('PATCH', '/clients/:id', async (_request, next) => {
+      const response = await next();
+      return new Promise((resolve) => setTimeout(() => resolve(response), 5000));
+    });
+    await app.write((writes) => writes.updateRecord('clients', client, { notes: 'Second' }));
+    await app.signOut();
+    app.server.accountId = OTHER_ACCOUNT_ID;
+    app.server.data.clients = [];
+    await app.signIn();
+    await advanceTime(5000);
+    expect(app.getValue().clients).toEqual([]);
+  });
+
   test('after the account was deleted, erases drafts and is no expiry', async () => {
     const app = await renderSession();
     app.getValue().draft.saveDraft('Half a sen');
@@ -135,6 +150,15 @@ describe('drafts', () => {
     const app = await renderSession();
     app.getValue().draft.saveDraft('Half a sen');
     app.getValue().draft.clearDraft();
+    await app.restart();
+    expect(app.getValue().draft.initialDraft).toBeUndefined();
+  });
+
+  test('a client deleted elsewhere leaves no draft', async () => {
+    const app = await renderSession();
+    app.getValue().draft.saveDraft('Half a sen');
+    app.server.data.clients.length = 0;
+    await app.emitEvent('data.changed', 'clients', client.id);
     await app.restart();
     expect(app.getValue().draft.initialDraft).toBeUndefined();
   });

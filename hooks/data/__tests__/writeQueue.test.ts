@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
-import { useAgendaMonth } from '@/hooks/data/useAgenda';
+import { useAgendaRange } from '@/hooks/data/useAgenda';
 import { useClients } from '@/hooks/data/useClients';
 import { useServerCache } from '@/hooks/data/useServerCache';
 import { useSyncState } from '@/hooks/data/useSyncState';
@@ -18,7 +18,7 @@ async function renderPractice(data = {}) {
   const app = await renderDataHook(
     () => ({
       clients: useClients().data,
-      appointments: useAgendaMonth('2027-01-01').data,
+      appointments: useAgendaRange('2027-01-01', '2027-01-31').data,
       sync: useSyncState(),
       rejected: useRejectedWrites(),
       cache: useServerCache(),

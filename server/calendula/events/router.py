@@ -15,6 +15,8 @@ from calendula.events.schemas import StreamEvent
 
 HEARTBEAT_INTERVAL_SECONDS = 15
 SEND_TIMEOUT_SECONDS = 30
+# Lets the app open its next stream before this one ends, so that it has nothing to refetch.
+EXPIRY_NOTICE_SECONDS = 10
 
 router = APIRouter(tags=["events"])
 
@@ -25,11 +27,10 @@ async def open_subscription(request: Request, claims: SignedClaims) -> AsyncIter
         yield subscription
 
 
-async def generate_events(
-    subscription: Subscription, lifetime: timedelta
+async def read_events(
+    subscription: Subscription, deadline: float
 ) -> AsyncIterator[ServerSentEvent]:
-    deadline = asyncio.get_running_loop().time() + lifetime.total_seconds()
-    yield ServerSentEvent(comment="connected")
+    """Stop at `deadline`, in event loop time, or when `subscription` closes."""
     while True:
         try:
             async with asyncio.timeout_at(deadline):
@@ -39,6 +40,20 @@ async def generate_events(
         if event is None:
             return
         yield ServerSentEvent(event.model_dump_json(), event=event.type)
+
+
+async def generate_events(
+    subscription: Subscription, lifetime: timedelta
+) -> AsyncIterator[ServerSentEvent]:
+    deadline = asyncio.get_running_loop().time() + lifetime.total_seconds()
+    yield ServerSentEvent(comment="connected")
+    async for event in read_events(subscription, deadline - EXPIRY_NOTICE_SECONDS):
+        yield event
+    if subscription.is_closed:
+        return
+    yield ServerSentEvent(comment="expiring")
+    async for event in read_events(subscription, deadline):
+        yield event
 
 
 @router.get(

@@ -82,13 +82,14 @@ async def test_account_deletion_ends_the_stream(process, api, headers):
         assert await read_next_event(stream) is None
 
 
-async def test_token_expiry_ends_the_stream(process, headers, settings, clock):
+async def test_token_expiry_is_announced_and_ends_the_stream(process, headers, settings, clock):
     token = headers["Authorization"].removeprefix("Bearer ")
     claims = decode_access_token(token, settings.jwt_secret, clock())
     expiring_claims = replace(claims, expires_at=clock() + timedelta(seconds=1))
     tokens = {"access_token": encode_access_token(expiring_claims, settings.jwt_secret)}
 
     async with open_event_stream(process, build_auth_headers(tokens)) as stream:
+        assert await anext(line async for line in stream.lines if line) == ": expiring"
         assert await read_next_event(stream) is None
 
 

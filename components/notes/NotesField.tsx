@@ -3,13 +3,13 @@ import { get, useController, type FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { FormTextField, type FormFieldProps } from '@/components/form/FormTextField';
-import type { useDraft } from '@/hooks/data/useDraft';
+import type { Draft } from '@/hooks/data/useDraft';
 
 interface NotesFieldProps<Input extends FieldValues, Output> extends Pick<
   FormFieldProps<Input, Output>,
-  'control' | 'name'
+  'control' | 'name' | 'label' | 'placeholder' | 'hint'
 > {
-  draft: ReturnType<typeof useDraft>;
+  draft: Draft;
 }
 
 /** Mirrors the notes to `draft`, and starts from it unless something has been typed already. */
@@ -17,6 +17,8 @@ export function NotesField<Input extends FieldValues, Output>({
   control,
   name,
   draft,
+  hint,
+  ...fieldProps
 }: NotesFieldProps<Input, Output>): ReactElement {
   const { t } = useTranslation();
   const { field, fieldState, formState } = useController({ control, name });
@@ -30,12 +32,11 @@ export function NotesField<Input extends FieldValues, Output>({
   const isRestored = fieldState.isDirty && field.value === draft.initialDraft;
   return (
     <FormTextField
+      {...fieldProps}
       control={control}
       name={name}
       multiline
-      label={t('appointments.notes.title')}
-      placeholder={t('appointments.notes.placeholder')}
-      hint={isRestored ? t('appointments.notes.draftRestored') : undefined}
+      hint={isRestored ? t('appointments.notes.draftRestored') : hint}
       onChangeText={(text) => (text === savedNotes ? draft.clearDraft() : draft.saveDraft(text))}
     />
   );
