@@ -38,4 +38,3 @@ export type Agenda = Schemas['AgendaResponse'];
 export type Payment = Schemas['PaymentResponse'];
 export type PaymentCreate = Schemas['PaymentCreate'];
 export type PaymentUpdate = Schemas['PaymentUpdate'];
-export type PaymentPage = Schemas['PaymentPage'];

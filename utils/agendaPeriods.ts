@@ -23,7 +23,7 @@ export function getPeriodIndex(view: AgendaView, date: LocalDate): number {
   return Math.floor(getElapsedDays(EPOCH, date) / (view === 'week' ? 7 : 1));
 }
 
-export function addPeriods(view: AgendaView, date: LocalDate, periodCount: number): LocalDate {
+function addPeriods(view: AgendaView, date: LocalDate, periodCount: number): LocalDate {
   if (view === 'month') return addMonths(date, periodCount);
   return addDays(date, periodCount * (view === 'week' ? 7 : 1));
 }

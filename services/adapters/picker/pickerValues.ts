@@ -4,7 +4,7 @@ import type { DateTimePickerProps } from '../types';
 
 type PickerMode = DateTimePickerProps['mode'];
 
-export const DEFAULT_MINUTE_INTERVAL = 5;
+const DEFAULT_MINUTE_INTERVAL = 5;
 
 // Given only a maximum, Android's dialog clamps every date to 1970 or later.
 const EARLIEST_DATE = '1900-01-01';
