@@ -41,7 +41,7 @@ export function ImportColumnRow({
         subtitle={samples}
         subtitleLineCount={1}
         trailing={
-          <View className="max-w-[45%] flex-row items-center gap-1">
+          <View className="max-w-full flex-row items-center gap-1">
             <Text
               variant="secondary"
               weight={field === 'ignored' ? 'regular' : 'semibold'}

@@ -26,7 +26,7 @@ export function PaymentRow({ payment, title, subtitle }: PaymentRowProps): React
       subtitle={subtitle}
       onPress={() => router.navigate(`/payment/${payment.id}`)}
       trailing={
-        <View className="max-w-[45%] items-end gap-0.5">
+        <View className="items-end gap-0.5">
           <Text
             weight="semibold"
             color={isApproved ? 'foreground' : 'muted'}

@@ -67,7 +67,7 @@ function UnpaidRow({ appointment }: { appointment: UnpaidAppointment }): ReactEl
       )}
       onPress={() => router.navigate(`/appointment/${appointment.appointment_id}`)}
       trailing={
-        <View className="max-w-[45%] items-end">
+        <View className="items-end">
           <Text weight="semibold">{formatMoney(due_cents, currency)}</Text>
           {due_cents < price_cents && (
             <Text variant="caption" color="muted">

@@ -15,8 +15,7 @@ export function Row({ trailing, onPress, isDisabled = false, ...content }: RowPr
   if (!onPress) {
     return (
       <View className={ROW_CLASSES}>
-        <RowContent {...content} />
-        {trailing}
+        <RowContent {...content} trailing={trailing} />
       </View>
     );
   }
@@ -27,8 +26,8 @@ export function Row({ trailing, onPress, isDisabled = false, ...content }: RowPr
       onPress={onPress}
       className={`${ROW_CLASSES} active:bg-background`}
     >
-      <RowContent {...content} />
-      {trailing ?? <Icon name={isDisabled ? 'slash' : 'chevron-right'} color="muted" />}
+      <RowContent {...content} trailing={trailing} />
+      {trailing == null && <Icon name={isDisabled ? 'slash' : 'chevron-right'} color="muted" />}
     </Pressable>
   );
 }
