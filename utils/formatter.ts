@@ -15,6 +15,8 @@ const DATE_STYLES = {
   shortWithYear: { day: 'numeric', month: 'short', year: 'numeric' },
   /** Thu 14 Jan */
   medium: { weekday: 'short', day: 'numeric', month: 'short' },
+  /** Thu 14 Jan 2027 */
+  mediumWithYear: { weekday: 'short', day: 'numeric', month: 'short', year: 'numeric' },
   /** Thursday 14 January */
   long: { weekday: 'long', day: 'numeric', month: 'long' },
   /** Thursday 14 January 2027 */

@@ -63,7 +63,7 @@ export function AppointmentActions({
               role="button"
               disabled={isDisabled}
               onPress={() => runAction(name)}
-              className={`min-h-14 min-w-[20%] grow items-center justify-center gap-0.5 rounded-control bg-surface px-1 py-2 ${isDisabled ? 'opacity-40' : 'active:opacity-60'}`}
+              className={`min-h-14 min-w-[22%] grow items-center justify-center gap-0.5 rounded-control bg-surface px-1 py-2 ${isDisabled ? 'opacity-40' : 'active:opacity-60'}`}
               style={{ boxShadow: shadows.card }}
             >
               <Icon name={ICONS[name]} size={20} color={color} />

@@ -33,7 +33,7 @@ export function AppointmentCard({ appointment, client }: AppointmentCardProps): 
       <ServiceStrip appointment={appointment} />
       <ClientSummary appointment={appointment} client={client} />
       <TimeStrip appointment={appointment}>
-        <View className="items-end gap-1">
+        <View className="ml-auto items-end gap-1">
           <StatusBadge status={appointment.status} />
           <PendingBadge recordId={appointment.id} />
           {(appointment.status !== 'cancelled' || appointment.has_late_fee) && (

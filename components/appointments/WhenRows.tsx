@@ -50,7 +50,7 @@ export function WhenRows({
       </DateTimeTrigger>
       <View className="flex-row items-center gap-3 px-4 py-2">
         <IconTile icon="clock" />
-        <View className="flex-1 flex-row flex-wrap items-center gap-x-2 gap-y-1">
+        <View className="flex-1 flex-row flex-wrap items-center gap-1">
           <TimeButton
             label={t('appointments.form.start')}
             instant={range.from}
@@ -103,7 +103,7 @@ function TimeButton({ label, instant, hasError = false, onChange }: TimeButtonPr
           role="button"
           aria-label={`${label}, ${formatTime(instant)}`}
           onPress={openPicker}
-          className={`min-h-11 justify-center rounded-tile px-3 active:opacity-60 ${hasError ? 'bg-danger-subtle' : 'bg-background'}`}
+          className={`min-h-11 justify-center rounded-tile px-2.5 active:opacity-60 ${hasError ? 'bg-danger-subtle' : 'bg-background'}`}
         >
           <Text weight="medium" color={hasError ? 'danger' : 'foreground'}>
             {formatTime(instant)}

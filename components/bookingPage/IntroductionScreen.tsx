@@ -8,6 +8,8 @@ import { useWrites } from '@/hooks/data/useWrites';
 import { useEditorForm } from '@/hooks/practice/useEditorForm';
 import { introSchema } from '@/utils/bookingPageForms';
 
+const VISIBLE_LINE_COUNT = 8;
+
 export function IntroductionScreen(): ReactElement {
   const { t } = useTranslation();
   const [practitioner] = useState(usePractitioner());
@@ -26,6 +28,7 @@ export function IntroductionScreen(): ReactElement {
         placeholder={t('bookingPage.intro.placeholder')}
         hint={t('bookingPage.intro.hint')}
         multiline
+        numberOfLines={VISIBLE_LINE_COUNT}
         autoFocus
       />
     </EditorScreen>

@@ -16,7 +16,7 @@ export function OutcomeHeading({ icon, tone, title, message }: OutcomeHeadingPro
   return (
     <View role={tone === 'danger' ? 'alert' : undefined} className="items-center pb-3">
       <StatusDisc icon={icon} tone={tone} />
-      <Text role="heading" aria-level={2} variant="title" className="pt-5 text-center">
+      <Text role="heading" aria-level={2} variant="title" className="pb-1.5 pt-5 text-center">
         {title}
       </Text>
       <Text color="muted" className="text-center">

@@ -58,7 +58,7 @@ export function ReceiptCard({
             <Text color="muted" className="max-w-[55%]">
               {label}
             </Text>
-            <Text weight="medium" className="flex-1 text-right">
+            <Text weight="medium" className="min-w-0 flex-1 text-right">
               {value}
             </Text>
           </View>

@@ -14,7 +14,11 @@ export function DateTimeRow(options: PickerOptions): ReactElement {
       {(openPicker) => (
         <Row
           icon={mode === 'date' ? 'calendar' : 'clock'}
-          title={mode === 'date' ? capitalize(formatDate(value, 'full')) : formatLocalTime(value)}
+          title={
+            mode === 'date'
+              ? capitalize(formatDate(value, 'mediumWithYear'))
+              : formatLocalTime(value)
+          }
           subtitle={title}
           onPress={openPicker}
         />

@@ -22,7 +22,7 @@ export function PageHeader({
 }: PageHeaderProps): ReactElement {
   const { t } = useTranslation();
   return (
-    <View className="flex-row items-center gap-3 px-5 pb-2 pt-3">
+    <View className="flex-row items-center gap-1 px-5 pb-2 pt-3">
       <IconButton
         icon={dismissal === 'back' ? 'chevron-left' : 'x'}
         label={t(`common.${dismissal}`)}
