@@ -15,6 +15,7 @@ from calendula.services.models import Service
 from dev.demo import content
 
 _REMINDER_LEAD = timedelta(hours=48)
+_MAX_NO_SHOW_AGE = timedelta(weeks=3)
 _PAST_STATUS_WEIGHTS = {
     AppointmentStatus.COMPLETED: 94,
     AppointmentStatus.CANCELLED: 5,
@@ -27,7 +28,11 @@ def _choose_status(ends_at: datetime, now: datetime, random: Random) -> Appointm
         return AppointmentStatus.BOOKED
     if ends_at > now - timedelta(days=1):
         return AppointmentStatus.COMPLETED
-    return random.choices(list(_PAST_STATUS_WEIGHTS), list(_PAST_STATUS_WEIGHTS.values()))[0]
+    [status] = random.choices(list(_PAST_STATUS_WEIGHTS), list(_PAST_STATUS_WEIGHTS.values()))
+    # A no-show stays due, so old ones would fill the list of unpaid sessions.
+    if status == AppointmentStatus.NO_SHOW and ends_at < now - _MAX_NO_SHOW_AGE:
+        return AppointmentStatus.CANCELLED
+    return status
 
 
 def build_appointment(

@@ -24,6 +24,7 @@ PROFILE = {
     "phone": "+33465710142",
     "registration_number": "RPPS 10000000000",
     "receipt_footer": "VAT exempt under article 261 of the French General Tax Code.",
+    "payment_account_id": "fake-account",
 }
 
 # Start time, client, service.

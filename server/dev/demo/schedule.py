@@ -13,7 +13,7 @@ from dev.demo import content
 HISTORY_DAYS = 183
 FUTURE_DAYS = 35
 BUSY_DAYS = 14
-SERIES_WEEK_OFFSETS = range(-4, 6)
+SERIES_WEEK_OFFSETS = range(-4, 13)
 
 _SLOT_STEP = timedelta(minutes=75)
 _LONGEST_SERVICE = timedelta(minutes=60)
@@ -62,8 +62,8 @@ def _plan_fixed_visits(today: date, timezone: ZoneInfo) -> list[Visit]:
 
 def _get_occupancy(day_offset: int) -> float:
     if day_offset < -BUSY_DAYS:
-        return 0.3 + 0.1 * day_offset / HISTORY_DAYS
-    return 0.55 if day_offset <= BUSY_DAYS else 0.2
+        return 0.45 + 0.1 * day_offset / HISTORY_DAYS
+    return 0.7 if day_offset <= BUSY_DAYS else 0.2
 
 
 def _list_start_times(day: date, timezone: ZoneInfo, random: Random) -> list[datetime]:
