@@ -3,7 +3,7 @@ import type { Page, Route } from '@playwright/test';
 import { fontSizes } from '@/constants/tokens';
 
 import { API_URL } from '../support/addresses';
-import { getDateFromToday, getNextWeekDate } from '../support/dates';
+import { getDateFromToday, getNextWeekDate, toInstant } from '../support/dates';
 import { test } from '../support/fixtures';
 import { createUniqueEmail, PASSWORD } from '../support/practice';
 import { captureScreens, LARGE_PHONE, waitForText } from './capture';
@@ -15,6 +15,7 @@ import {
   listCardPaymentScreens,
   listDetailScreens,
   listEditorScreens,
+  listSecondaryScreens,
   SETTINGS_SCREENS,
 } from './screens';
 
@@ -109,13 +110,31 @@ test('card payment', async ({ page }) => {
   await captureScreens(page, 'card', listCardPaymentScreens(await fetchRecordIds(practice)));
 });
 
-test('large text', async ({ page }) => {
+test('secondary screens', async ({ page }) => {
+  const practice = await createLongContentPractice();
+  const date = getNextWeekDate(1);
+  const { data: timeOff } = await practice.api.post('/time-off', {
+    starts_at: toInstant(date, '09:00'),
+    ends_at: toInstant(date, '18:00'),
+  });
+  const { data: extraHours } = await practice.api.post('/extra-hours', {
+    date,
+    start_time: '19:00',
+    end_time: '21:00',
+  });
+  await openApp(page, practice);
+  await captureScreens(page, 'secondary', listSecondaryScreens(timeOff.id, extraHours.id));
+});
+
+test('large phone and text', async ({ page }) => {
   const ids = await openDemo(page);
+  await captureScreens(page, 'large-phone', listCalendarScreens(getDateFromToday(1)), [
+    LARGE_PHONE,
+  ]);
+
   await page.addStyleTag({ content: DOUBLE_TEXT_CSS });
-  const screens = {
-    ...LIST_SCREENS,
-    ...listCalendarScreens(getDateFromToday(1)),
-    ...listDetailScreens(ids),
-  };
+  // The agenda sizes its grid from `fontScale`, which CSS does not change.
+  const listScreens = Object.entries(LIST_SCREENS).filter(([name]) => name !== 'agenda');
+  const screens = { ...Object.fromEntries(listScreens), ...listDetailScreens(ids) };
   await captureScreens(page, 'large-text', screens, [LARGE_PHONE]);
 });

@@ -68,7 +68,7 @@ export async function capturePage(page: Page, name: string, viewports = [PHONE, 
     if (overflow > 0) {
       await resizeViewport(page, width, Math.min(height + overflow, MAX_EXPANDED_HEIGHT));
     }
-    await page.screenshot({ path: `${OUTPUT_DIRECTORY}/${name}-${width}.png` });
+    await page.screenshot({ path: `${OUTPUT_DIRECTORY}/${name}-${width}.png`, fullPage: true });
   }
   await page.setViewportSize(PHONE);
 }

@@ -9,8 +9,8 @@ import { createUniqueEmail, publicApi } from '../support/practice';
 import { capturePage, PHONE, SMALL_PHONE } from './capture';
 
 const REMINDER_LEAD_HOURS = 24;
-/** The worker looks for due reminders once a minute. */
-const REMINDER_TIMEOUT_MS = 4 * 60_000;
+/** The worker looks for due reminders every 30 seconds. */
+const REMINDER_TIMEOUT_MS = 3 * 60_000;
 
 const getStart = (time: string) => toInstant(getNextWeekDate(2), time);
 
@@ -43,6 +43,7 @@ test('emails and receipt', async ({ page, practice }) => {
       .format(),
     notify_client: false,
   });
+  await api.patch(`/appointments/${remindedAppointment.id}`, { reminder_enabled: true });
 
   const booking = await practice.bookOnline({
     email,

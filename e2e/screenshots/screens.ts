@@ -1,8 +1,24 @@
+import type { Page } from '@playwright/test';
+
 import { selectView } from '../support/agenda';
 import { clickLast, fillField, waitForText, type Step } from './capture';
 import type { RecordIds } from './practices';
 
 type Screens = Record<string, Step | Step[]>;
+
+const IMPORT_CSV = 'First name,Last name,Phone\nZoé,Lefèvre,0639980011\nHugo,Bernard,12\n';
+
+async function chooseImportFile(page: Page) {
+  const [fileChooser] = await Promise.all([
+    page.waitForEvent('filechooser'),
+    clickLast('Choose a file')(page),
+  ]);
+  await fileChooser.setFiles({
+    name: 'clients.csv',
+    mimeType: 'text/csv',
+    buffer: Buffer.from(IMPORT_CSV),
+  });
+}
 
 /** Screens that have a loading, an empty and an error state. */
 export const LIST_SCREENS: Screens = {
@@ -64,11 +80,34 @@ export function listCardPaymentScreens(ids: RecordIds): Screens {
     blocked: [`/take-payment/${ids.unpaidAppointment}`, waitForText('Your location is needed')],
     amount: [clickLast('Allow location'), clickLast('Allow'), waitForText('Start card payment')],
     ready: [clickLast('Start card payment'), waitForText('Ready to tap')],
-    processing: clickLast('Stall'),
+    unconfirmed: [(page) => page.reload(), waitForText('Was the card charged?')],
+    confirmation: [clickLast('The card was not charged'), waitForText('Drop this payment')],
+    processing: [
+      clickLast('Drop the payment'),
+      clickLast('Start card payment'),
+      clickLast('Stall'),
+    ],
     declined: [clickLast('Decline'), waitForText('Payment declined')],
     cancelled: [clickLast('Try again'), clickLast('Time out'), waitForText('Payment cancelled')],
     approved: [clickLast('Try again'), clickLast('Approve'), waitForText('fully paid')],
     receipt: clickLast('Print'),
+  };
+}
+
+/** For a practice with time off over its appointments, and extra hours. */
+export function listSecondaryScreens(timeOffId: string, extraHoursId: string): Screens {
+  return {
+    'edit-time-off': `/edit-time-off/${timeOffId}`,
+    'time-off-appointments': `/time-off/${timeOffId}/appointments`,
+    'edit-extra-hours': `/edit-extra-hours/${extraHoursId}`,
+    'import-preview': ['/import-clients', chooseImportFile, waitForText('Add 2 clients')],
+    'time-zone': ['/settings', clickLast(/^Time zone/)],
+    lock: [
+      (page) => page.evaluate(() => localStorage.removeItem('secure.last-activity')),
+      (page) => page.reload(),
+      clickLast('Other face'),
+    ],
+    'lock-password': clickLast('Use my password'),
   };
 }
 
