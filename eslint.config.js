@@ -2,7 +2,7 @@ const expoConfig = require('eslint-config-expo/flat');
 const { defineConfig, globalIgnores } = require('eslint/config');
 const globals = require('globals');
 
-const TEST_FILES = ['**/__tests__/**', 'test/**', 'e2e/**'];
+const TEST_FILES = ['**/__tests__/**', 'test/**', 'e2e/**', 'benchmarks/app/**'];
 
 /** A layer imports only from the layers after it. */
 const LAYERS = ['app', 'components', 'hooks', 'services', 'utils', 'constants'];

@@ -1,8 +1,9 @@
 import { router } from 'expo-router';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
+import { shallow } from 'zustand/shallow';
 
 import { BlockFace } from '@/components/agenda/BlockFace';
 import { TapTarget } from '@/components/agenda/TapTarget';
@@ -22,7 +23,17 @@ interface AppointmentBlockProps {
   drag: GridDrag;
 }
 
-export function AppointmentBlock({ drag, ...location }: AppointmentBlockProps): ReactElement {
+/** Each layout of a day creates new `Block` objects, most of them with the same values. */
+function arePropsEqual(previous: AppointmentBlockProps, next: AppointmentBlockProps): boolean {
+  return (
+    shallow(previous.block, next.block) && shallow(previous, { ...next, block: previous.block })
+  );
+}
+
+export const AppointmentBlock = memo(function AppointmentBlock({
+  drag,
+  ...location
+}: AppointmentBlockProps): ReactElement {
   const { appointment } = location.block;
   const { t } = useTranslation();
   const { formatter } = useGridContext();
@@ -61,4 +72,4 @@ export function AppointmentBlock({ drag, ...location }: AppointmentBlockProps): 
       </View>
     </GestureDetector>
   );
-}
+}, arePropsEqual);

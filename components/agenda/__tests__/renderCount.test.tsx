@@ -1,5 +1,6 @@
 import { ClosedHours } from '@/components/agenda/ClosedHours';
 import { GridText } from '@/components/agenda/GridText';
+import * as blockDetails from '@/hooks/agenda/useBlockDetails';
 import { liftBlock, selectView, setPhoneWindow } from '@/test/agenda';
 import { buildAppointment } from '@/test/factories';
 import { renderApp } from '@/test/renderApp';
@@ -32,6 +33,16 @@ test('in a week of 60 appointments, an edit renders only its own day, once', asy
   await app.emitEvent('data.changed', 'appointments', wednesdayAppointment.id);
 
   expect(listRenderedDates()).toEqual(['2027-01-13']);
+});
+
+test('an edit renders only its own block', async () => {
+  const { app, wednesdayAppointment } = await renderBusyWeek();
+  const useBlockDetails = jest.spyOn(blockDetails, 'useBlockDetails');
+
+  wednesdayAppointment.payment_state = 'paid';
+  await app.emitEvent('data.changed', 'appointments', wednesdayAppointment.id);
+
+  expect(useBlockDetails.mock.calls.map(([{ id }]) => id)).toEqual([wednesdayAppointment.id]);
 });
 
 test('a drag renders no day', async () => {
