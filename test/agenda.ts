@@ -84,8 +84,3 @@ export async function liftBlock(appointment: Appointment, date: string, view: Gr
 export function queryDragLabel() {
   return screen.queryByTestId('drag-time', { includeHiddenElements: true });
 }
-
-export async function pressButton(name: string | RegExp) {
-  fireEvent.press(screen.getByRole('button', { name }));
-  await advanceTime();
-}
