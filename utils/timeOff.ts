@@ -71,15 +71,12 @@ export function buildTimeOffSchema(timezone: string, endMessage: string): Joi.Ob
 }
 
 /** Those that have started are left out: most took place, and their clients get no email. */
-export function listCoveredAppointments(
+export function listUpcomingAppointments(
   appointments: Appointment[],
   range: TimeRange,
   now: Date,
 ): Appointment[] {
   return appointments.filter(
-    (appointment) =>
-      appointment.status === 'booked' &&
-      !hasStarted(appointment.starts_at, now) &&
-      intersectsRange(appointment, range),
+    (appointment) => !hasStarted(appointment.starts_at, now) && intersectsRange(appointment, range),
   );
 }

@@ -14,7 +14,7 @@ import { StatusMessage } from '@/components/ui/StatusMessage';
 import { useDayFormatter } from '@/hooks/appointments/useDayFormatter';
 import { usePractitioner } from '@/hooks/data/usePractitioner';
 import { useIsClientNoticePending } from '@/hooks/data/useSyncState';
-import type { Cancellation } from '@/hooks/practice/useBulkCancellation';
+import type { Cancellation } from '@/hooks/practice/useTimeOffCancellations';
 import { navigateBack } from '@/services/navigation';
 import { formatPhoneNumber } from '@/utils/phone';
 import { capitalize } from '@/utils/text';
@@ -53,7 +53,7 @@ interface CancellationSectionProps {
   cancellations: Cancellation[];
 }
 
-function CancellationSection({
+export function CancellationSection({
   title,
   cancellations,
 }: CancellationSectionProps): ReactElement | null {

@@ -4,7 +4,10 @@ import { View } from 'react-native';
 
 import { AppointmentRow } from '@/components/appointments/AppointmentRow';
 import { NotifyClientRow } from '@/components/appointments/NotifyClientSwitch';
-import { CancellationsScreen } from '@/components/availability/CancellationsScreen';
+import {
+  CancellationSection,
+  CancellationsScreen,
+} from '@/components/availability/CancellationsScreen';
 import { EditorLoader } from '@/components/form/EditorLoader';
 import { Button } from '@/components/ui/Button';
 import { PageHeader } from '@/components/ui/PageHeader';
@@ -37,10 +40,13 @@ function CoveredAppointments({ timeOff }: { timeOff: TimeOff }): ReactElement {
   const { t } = useTranslation();
   const { formatTimeOff } = useDateLabels();
   const query = useCoveredAppointments({ from: timeOff.starts_at, to: timeOff.ends_at });
-  const { getNotice, cancelAll, isReady, cancellations } = useBulkCancellation();
-  if (cancellations) return <CancellationsScreen cancellations={cancellations} />;
+  const { getNotice, cancelAll, isReady, cancellations } = useBulkCancellation(timeOff);
 
   const appointments = query.data ?? [];
+  if (appointments.length === 0 && cancellations.length > 0) {
+    return <CancellationsScreen cancellations={cancellations} />;
+  }
+
   const footer = appointments.length > 0 && (
     <>
       <Button
@@ -79,6 +85,10 @@ function CoveredAppointments({ timeOff }: { timeOff: TimeOff }): ReactElement {
                   </RowGroup>
                 );
               })}
+              <CancellationSection
+                title={t('availability.cancelled.toCall')}
+                cancellations={cancellations.filter(({ isEmailed }) => !isEmailed)}
+              />
             </>
           )
         }

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { CancellationsRow } from '@/components/availability/CancellationsRow';
 import { TimeOffPeriodFields } from '@/components/availability/TimeOffPeriodFields';
 import { FormTextField } from '@/components/form/FormTextField';
 import { DeleteRow } from '@/components/practice/DeleteRow';
@@ -52,6 +53,7 @@ export function TimeOffEditor({ timeOff }: { timeOff?: TimeOff }): ReactElement 
       title={t(timeOff ? 'availability.timeOff.editTitle' : 'availability.timeOff.newTitle')}
       form={form}
     >
+      {timeOff && <CancellationsRow timeOff={timeOff} />}
       <TimeOffPeriodFields input={input} onChange={changeInput} />
       <FieldError message={form.formState.errors.lastDate?.message} />
       {coveredCount ? (

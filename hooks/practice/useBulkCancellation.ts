@@ -4,33 +4,31 @@ import { useTranslation } from 'react-i18next';
 import type { ClientNotice } from '@/hooks/appointments/useClientNotice';
 import { useClients } from '@/hooks/data/useClients';
 import { useWrites } from '@/hooks/data/useWrites';
+import {
+  useTimeOffCancellations,
+  type Cancellation,
+} from '@/hooks/practice/useTimeOffCancellations';
 import { useAction } from '@/hooks/useAction';
 import { askConfirmation } from '@/stores/confirmation';
-import type { Appointment } from '@/types/models';
+import type { Appointment, TimeOff } from '@/types/models';
 import { getEmailBlocker, isEmailShared } from '@/utils/clientNotice';
-
-export interface Cancellation {
-  appointment: Appointment;
-  isEmailed: boolean;
-  phone: string | null;
-}
 
 interface BulkCancellation {
   getNotice: (appointment: Appointment) => ClientNotice;
   cancelAll: (appointments: Appointment[]) => Promise<void>;
   /** False until the clients are known, since they decide who is emailed. */
   isReady: boolean;
-  /** Null until the practitioner has confirmed. */
-  cancellations: Cancellation[] | null;
+  /** Includes those confirmed before the screen opened. */
+  cancellations: Cancellation[];
 }
 
 /** Cancels several appointments, each with its own "Email the client" choice. */
-export function useBulkCancellation(): BulkCancellation {
+export function useBulkCancellation(timeOff: TimeOff): BulkCancellation {
   const { t } = useTranslation();
   const { data: clients } = useClients();
   const { updateRecord } = useWrites();
   const [choiceById, setChoiceById] = useState<Record<string, boolean>>({});
-  const [cancellations, setCancellations] = useState<Cancellation[] | null>(null);
+  const { cancellations, saveEmailFlags } = useTimeOffCancellations(timeOff);
 
   function getNotice({ id, client_id }: Appointment): ClientNotice {
     const client = clients?.find((other) => other.id === client_id);
@@ -44,19 +42,14 @@ export function useBulkCancellation(): BulkCancellation {
     };
   }
 
-  async function cancelAppointment(appointment: Appointment): Promise<Cancellation> {
-    const { client, isOn } = getNotice(appointment);
+  async function cancelAppointment(appointment: Appointment): Promise<void> {
+    const { isOn } = getNotice(appointment);
     await updateRecord(
       'appointments',
       appointment,
       { status: 'cancelled' },
       { notify_client: isOn },
     );
-    return {
-      appointment,
-      isEmailed: isOn,
-      phone: appointment.booked_phone ?? client?.phone ?? null,
-    };
   }
 
   const { run: cancelAll } = useAction(async (appointments: Appointment[]) => {
@@ -69,7 +62,11 @@ export function useBulkCancellation(): BulkCancellation {
       cancelLabel: t('common.back'),
       isDestructive: true,
     });
-    if (isConfirmed) setCancellations(await Promise.all(appointments.map(cancelAppointment)));
+    if (!isConfirmed) return;
+    await saveEmailFlags(
+      Object.fromEntries(appointments.map((record) => [record.id, getNotice(record).isOn])),
+    );
+    await Promise.all(appointments.map(cancelAppointment));
   });
 
   return { getNotice, cancelAll, isReady: clients !== undefined, cancellations };

@@ -5,10 +5,10 @@ import { useNow } from '@/hooks/useNow';
 import type { Appointment } from '@/types/models';
 import type { TimeRange } from '@/utils/appointmentFilter';
 import { toLocalDate } from '@/utils/dates';
-import { listCoveredAppointments } from '@/utils/timeOff';
+import { listUpcomingAppointments } from '@/utils/timeOff';
 
-/** The upcoming booked appointments that intersect `range`, earliest first. */
-export function useCoveredAppointments(range: TimeRange): DataResult<Appointment[]> {
+/** The appointments of any status that intersect `range` and have not started, earliest first. */
+export function useUpcomingAppointments(range: TimeRange): DataResult<Appointment[]> {
   const { timezone } = usePractitioner();
   const now = useNow();
   const fromMs = Math.max(Date.parse(range.from), now.getTime());
@@ -17,5 +17,11 @@ export function useCoveredAppointments(range: TimeRange): DataResult<Appointment
     toLocalDate(new Date(fromMs), timezone),
     toLocalDate(new Date(toMs), timezone),
   );
-  return { ...query, data: query.data && listCoveredAppointments(query.data, range, now) };
+  return { ...query, data: query.data && listUpcomingAppointments(query.data, range, now) };
+}
+
+/** As `useUpcomingAppointments`, for booked appointments only. */
+export function useCoveredAppointments(range: TimeRange): DataResult<Appointment[]> {
+  const query = useUpcomingAppointments(range);
+  return { ...query, data: query.data?.filter(({ status }) => status === 'booked') };
 }

@@ -126,6 +126,15 @@ describe('over booked appointments', () => {
     expect(screen.getByText(/No phone number/)).toBeVisible();
   });
 
+  test('lists who is to be called again after a restart', async () => {
+    const app = await saveSickDay();
+    await cancelAll();
+    await app.restart({ url: `/edit-time-off/${app.server.data.timeOff[0].id}` });
+    await pressButton(/4 appointments cancelled/);
+
+    expect(screen.getAllByRole('button', { name: /^Call / })).toHaveLength(2);
+  });
+
   test('says offline that the clients have not been told', async () => {
     const app = await saveSickDay();
     await app.setOffline(true);
