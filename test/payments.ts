@@ -56,7 +56,10 @@ function addPaymentRoutes(server: FakeApi) {
   let isReceiptIssued = false;
 
   server.on('POST', '/payments', ({ body }, next) => {
-    if (payments.some(({ id, status }) => status === 'pending' && id !== body.id)) {
+    const hasPendingPayment = payments.some(
+      ({ id, status }) => status === 'pending' && id !== body.id,
+    );
+    if (body.method === 'card_present' && hasPendingPayment) {
       return buildErrorResponse(409, 'payment_pending');
     }
     if (body.method === 'card_present') body.receipt_number = null;

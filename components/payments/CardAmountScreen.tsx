@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { SubmitButton } from '@/components/form/SubmitButton';
@@ -19,6 +20,7 @@ interface CardAmountScreenProps {
 export function CardAmountScreen({ appointment, onStart }: CardAmountScreenProps): ReactElement {
   const { t } = useTranslation();
   const { form, isDisabled, leaveScreen } = useAmountForm(appointment, onStart);
+  const amountText = useWatch({ control: form.control, name: 'amount_cents' });
   return (
     <Screen
       header={<PageHeader title={t('payments.form.takeTitle')} dismissal="close" />}
@@ -31,7 +33,11 @@ export function CardAmountScreen({ appointment, onStart }: CardAmountScreenProps
             label={t('payments.form.start')}
             isDisabled={isDisabled}
           />
-          <RecordInsteadButton appointmentId={appointment.id} leaveScreen={leaveScreen} />
+          <RecordInsteadButton
+            appointmentId={appointment.id}
+            amountText={amountText}
+            leaveScreen={leaveScreen}
+          />
         </>
       }
     >

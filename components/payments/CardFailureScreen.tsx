@@ -14,7 +14,9 @@ import { Screen } from '@/components/ui/Screen';
 import { useIsOffline } from '@/hooks/data/useSyncState';
 import { useInlineAction } from '@/hooks/payments/useInlineAction';
 import { useOutcomeFeedback } from '@/hooks/payments/useOutcomeFeedback';
+import { usePracticeFormatter } from '@/hooks/usePracticeFormatter';
 import type { Payment } from '@/types/models';
+import { formatAmountInput } from '@/utils/money';
 
 const HEADING_PROPS = {
   declined: { icon: 'x', tone: 'danger' },
@@ -38,6 +40,7 @@ export function CardFailureScreen({
   onChangeAmount,
 }: CardFailureScreenProps): ReactElement {
   const { t } = useTranslation();
+  const { locale } = usePracticeFormatter();
   const isOffline = useIsOffline();
   const retry = useInlineAction(onRetry);
   const title = t(`payments.card.${state}.title`);
@@ -55,7 +58,10 @@ export function CardFailureScreen({
             label={t('common.retry')}
             isDisabled={isOffline}
           />
-          <RecordInsteadButton appointmentId={appointmentId} />
+          <RecordInsteadButton
+            appointmentId={appointmentId}
+            amountText={formatAmountInput(payment.amount_cents, payment.currency, locale)}
+          />
         </>
       }
     >

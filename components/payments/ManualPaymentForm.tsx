@@ -1,4 +1,3 @@
-import { randomUUID } from 'expo-crypto';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -29,11 +28,15 @@ const BACKDATED_TIME = '12:00';
 
 interface ManualPaymentFormProps {
   appointment: Appointment;
+  paymentId: string;
+  amountText?: string;
   onRecorded: (payment: Payment) => void;
 }
 
 export function ManualPaymentForm({
   appointment,
+  paymentId,
+  amountText,
   onRecorded,
 }: ManualPaymentFormProps): ReactElement {
   const { t } = useTranslation();
@@ -43,10 +46,10 @@ export function ManualPaymentForm({
   const { refreshRecord } = useServerCache();
   const [methodName, selectMethod] = useManualMethod();
   const [earlierDate, setEarlierDate] = useState<LocalDate | null>(null);
-  // One id for every submission, so that a retry after a lost response stores no second payment.
-  const [paymentId] = useState(() => randomUUID());
 
-  const { form, isDisabled } = useAmountForm(appointment, async (amountCents) => {
+  const { form, isDisabled } = useAmountForm(appointment, recordPayment, amountText);
+
+  async function recordPayment(amountCents: number): Promise<void> {
     const payment = await createPayment({
       id: paymentId,
       appointment_id: appointment.id,
@@ -56,7 +59,7 @@ export function ManualPaymentForm({
     });
     await refreshRecord('appointments', appointment.id);
     onRecorded(payment);
-  });
+  }
 
   return (
     <Screen

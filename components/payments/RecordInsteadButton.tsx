@@ -7,6 +7,8 @@ import { useIsOffline } from '@/hooks/data/useSyncState';
 
 interface RecordInsteadButtonProps {
   appointmentId: string;
+  /** The amount as typed in the card flow. Without it, the form starts from the amount due. */
+  amountText?: string;
   variant?: 'plain' | 'primary';
   /** Gets past a form's discard guard. */
   leaveScreen?: (navigate: () => void) => void;
@@ -15,6 +17,7 @@ interface RecordInsteadButtonProps {
 /** Leaves the card flow for cash or another method. */
 export function RecordInsteadButton({
   appointmentId,
+  amountText,
   variant = 'plain',
   leaveScreen = (navigate) => navigate(),
 }: RecordInsteadButtonProps): ReactElement {
@@ -24,7 +27,14 @@ export function RecordInsteadButton({
       variant={variant}
       label={t('payments.action.recordOther')}
       isDisabled={useIsOffline()}
-      onPress={() => leaveScreen(() => router.replace(`/record-payment/${appointmentId}`))}
+      onPress={() =>
+        leaveScreen(() =>
+          router.replace({
+            pathname: '/record-payment/[appointmentId]',
+            params: { appointmentId, amountText },
+          }),
+        )
+      }
     />
   );
 }

@@ -19,10 +19,11 @@ interface AmountFormState {
   leaveScreen: (navigate?: () => void) => void;
 }
 
-/** Starts from the amount due, and asks before it submits more than that. */
+/** Starts from `initialText` or else the amount due, and asks before it submits more than is due. */
 export function useAmountForm(
   appointment: Appointment,
   onSubmit: (amountCents: number) => Promise<void>,
+  initialText?: string,
 ): AmountFormState {
   const { t } = useTranslation();
   const { formatMoney, locale } = usePracticeFormatter();
@@ -44,7 +45,8 @@ export function useAmountForm(
   const form: AmountForm = useValidatedForm({
     schema: buildPaymentSchema(currency, locale),
     defaultValues: {
-      amount_cents: dueCents > 0 ? formatAmountInput(dueCents, currency, locale) : '',
+      amount_cents:
+        initialText ?? (dueCents > 0 ? formatAmountInput(dueCents, currency, locale) : ''),
     },
     onSubmit: async ({ amount_cents }: { amount_cents: number }) => {
       if (amount_cents <= dueCents || (await confirmExcess(amount_cents))) {

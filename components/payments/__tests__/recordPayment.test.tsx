@@ -1,6 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { confirmPickerValue } from '@/test/adapters/TestDateTimePicker';
+import { buildPayment } from '@/test/factories';
 import { createNetworkError } from '@/test/fakeApi/FakeApi';
 import { appointment, pressButton, renderPaymentApp, typeAmount } from '@/test/payments';
 import { advanceTime } from '@/test/testDevice';
@@ -75,18 +76,48 @@ test('a payment can be dated to an earlier day', async () => {
   expect(app.server.data.payments[0].paid_at).toBe('2027-01-08T11:00:00.000Z');
 });
 
-test('a retry after a lost response stores one payment', async () => {
+test('cash is refused when a card payment has become unconfirmed since the form opened', async () => {
   const app = await renderPaymentApp({ url });
-  const restoreRoute = app.server.on('POST', '/payments', async (_request, next) => {
+  app.server.data.payments.push(
+    buildPayment({ appointment, method: 'card_present', status: 'pending', receipt_number: null }),
+  );
+  await pressButton('Save payment');
+
+  expect(app.listStatuses()).toEqual(['pending']);
+  expect(screen.queryByRole('button', { name: 'Save payment' })).toBeNull();
+});
+
+function dropPaymentResponse(server) {
+  return server.on('POST', '/payments', async (_request, next) => {
     await next();
     throw createNetworkError();
   });
+}
+
+test('a payment whose response is lost shows as recorded once the server lists it', async () => {
+  const app = await renderPaymentApp({ url });
+  dropPaymentResponse(app.server);
+  await pressButton('Save payment');
+
+  expect(screen.getByText('This appointment is now fully paid.')).toBeOnTheScreen();
+});
+
+test('a retry after a lost response stores one payment', async () => {
+  const app = await renderPaymentApp({ url });
+  const restoreRoute = dropPaymentResponse(app.server);
+  // The refresh that would reveal the stored payment is slower than the retry.
+  let releaseRefresh;
+  const pendingRefresh = new Promise((resolve) => (releaseRefresh = resolve));
+  app.server.on('GET', '/appointments/:id', (_request, next) => pendingRefresh.then(() => next()));
   await pressButton('Save payment');
   expect(screen.getByText(/can’t be reached/)).toBeOnTheScreen();
   restoreRoute();
   await pressButton('Save payment');
+  releaseRefresh();
+  await advanceTime();
 
   expect(screen.getByText('Payment recorded')).toBeOnTheScreen();
+  expect(app.server.getRequests('POST', '/payments')).toHaveLength(2);
   expect(app.server.data.payments).toHaveLength(1);
 });
 

@@ -138,6 +138,26 @@ describe('marking the appointment as completed', () => {
   });
 });
 
+describe('a part payment keeps its amount when it is recorded as cash', () => {
+  test('from the amount screen', async () => {
+    await renderPaymentApp({ url });
+    typeAmount('20,50');
+    await pressButton(RECORD_INSTEAD);
+
+    expect(screen.getByLabelText('Amount')).toHaveDisplayValue('20,50');
+  });
+
+  test('after a declined card', async () => {
+    const app = await renderPaymentApp({ url });
+    typeAmount('20');
+    await pressButton('Start card payment');
+    await app.settleCharge(DECLINED);
+    await pressButton(RECORD_INSTEAD);
+
+    expect(screen.getByLabelText('Amount')).toHaveDisplayValue('20');
+  });
+});
+
 describe('when a card cannot be taken', () => {
   test('a missing account can be connected on the spot', async () => {
     const app = await renderPaymentApp({ url, data: { practitioner: buildPractitioner() } });

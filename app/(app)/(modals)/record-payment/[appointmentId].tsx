@@ -4,6 +4,9 @@ import type { ReactElement } from 'react';
 import { RecordPaymentScreen } from '@/components/payments/RecordPaymentScreen';
 
 export default function RecordPaymentRoute(): ReactElement {
-  const { appointmentId } = useLocalSearchParams<{ appointmentId: string }>();
-  return <RecordPaymentScreen appointmentId={appointmentId} />;
+  const { appointmentId, amountText } = useLocalSearchParams<{
+    appointmentId: string;
+    amountText?: string;
+  }>();
+  return <RecordPaymentScreen appointmentId={appointmentId} amountText={amountText} />;
 }
