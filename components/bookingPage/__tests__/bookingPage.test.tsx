@@ -11,7 +11,7 @@ jest.mock('expo-linking', () => ({ ...jest.requireActual('expo-linking'), openUR
 
 const { booking_url: BOOKING_URL } = buildPractitioner();
 
-function renderPage(data = {}) {
+function renderBookingPage(data = {}) {
   return renderPage('/booking-page', { data });
 }
 
@@ -22,14 +22,14 @@ async function saveLinkName(slug) {
 }
 
 test('shows the link and its QR code', async () => {
-  await renderPage();
+  await renderBookingPage();
 
   expect(screen.getByText('calendula.test/book/anna-moreau')).toBeVisible();
   expect(screen.getByLabelText('QR code of your booking link')).toBeVisible();
 });
 
 test('copies the full link', async () => {
-  await renderPage();
+  await renderBookingPage();
   await pressButton('Copy');
 
   expect(setStringAsync).toHaveBeenCalledWith(BOOKING_URL);
@@ -37,41 +37,41 @@ test('copies the full link', async () => {
 });
 
 test('shares the full link', async () => {
-  const app = await renderPage();
+  const app = await renderBookingPage();
   await pressButton('Share');
 
   expect(app.adapters.share.shareText).toHaveBeenCalledWith(BOOKING_URL);
 });
 
 test('opens the page', async () => {
-  await renderPage();
+  await renderBookingPage();
   await pressButton('Open the booking page');
 
   expect(openURL).toHaveBeenCalledWith(BOOKING_URL);
 });
 
 test('closes online booking', async () => {
-  const app = await renderPage();
+  const app = await renderBookingPage();
   await pressControl('switch', /Online booking/);
 
   expect(app.server.data.practitioner.booking_enabled).toBe(false);
 });
 
 test('warns when no service can be booked online', async () => {
-  await renderPage({ services: [buildService({ online_bookable: false })] });
+  await renderBookingPage({ services: [buildService({ online_bookable: false })] });
 
   expect(screen.getByText('None of your services can be booked online.')).toBeVisible();
 });
 
 test('saves a link name in lower case', async () => {
-  await renderPage();
+  await renderBookingPage();
   await saveLinkName('Anna-Osteo');
 
   expect(screen.getByText('anna-osteo')).toBeVisible();
 });
 
 test.each(['an', 'anna moreau', 'léa'])('refuses the link name "%s"', async (slug) => {
-  const app = await renderPage();
+  const app = await renderBookingPage();
   await saveLinkName(slug);
 
   expect(screen.getByText(/Use 3 to 50 lower-case letters/)).toBeVisible();
@@ -79,7 +79,7 @@ test.each(['an', 'anna moreau', 'léa'])('refuses the link name "%s"', async (sl
 });
 
 test('says at the field that a link name is taken', async () => {
-  const app = await renderPage();
+  const app = await renderBookingPage();
   app.server.fail('PATCH', '/practitioner', 409, 'slug_taken');
   await saveLinkName('anna');
 
@@ -88,14 +88,14 @@ test('says at the field that a link name is taken', async () => {
 });
 
 test('disables the link name offline', async () => {
-  const app = await renderPage();
+  const app = await renderBookingPage();
   await app.setOffline(true);
 
   expect(screen.getByRole('button', { name: /Link name/ })).toBeDisabled();
 });
 
 test('saves the introduction', async () => {
-  const app = await renderPage();
+  const app = await renderBookingPage();
   await pressButton(/Introduction/);
   await typeText('About you and your practice', 'Gentle care for adults.');
   await pressButton('Save');
@@ -104,7 +104,7 @@ test('saves the introduction', async () => {
 });
 
 test('saves the address, and the phone in E.164 form', async () => {
-  const app = await renderPage();
+  const app = await renderBookingPage();
   await pressButton(/Address and phone/);
   await typeText('Practice address', '4 rue des Lilas\nLyon');
   await typeText('Practice phone', '0612345678');
@@ -118,7 +118,7 @@ test('saves the address, and the phone in E.164 form', async () => {
 
 test('prints a poster in which typed text stays text', async () => {
   const practitioner = buildPractitioner({ display_name: '<b>Anna</b>', address: '<img src=x>' });
-  const app = await renderPage({ practitioner });
+  const app = await renderBookingPage({ practitioner });
   await pressButton(/Print a poster/);
 
   const [html] = app.adapters.print.printHtml.mock.lastCall;

@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { ClientNotToldNotice } from '@/components/sync/ClientNotToldNotice';
 import { PendingBadge } from '@/components/sync/PendingBadge';
@@ -9,7 +9,6 @@ import { useWrites } from '@/hooks/data/useWrites';
 import { buildAppointment, buildClient, DEFAULT_SERVICE_ID } from '@/test/factories';
 import { pressButton } from '@/test/interactions';
 import { renderApp } from '@/test/renderApp';
-import { advanceTime } from '@/test/testDevice';
 
 const FREE_START = '2027-01-14T09:00:00Z';
 const client = buildClient();
