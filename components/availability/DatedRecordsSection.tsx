@@ -30,7 +30,7 @@ export function DatedRecordsSection<Item>({
 }: DatedRecordsSectionProps<Item>): ReactElement {
   return (
     <Section title={title}>
-      <QueryContent query={query} skeleton={<RowsSkeleton rowCount={1} />}>
+      <QueryContent query={query} skeleton={<RowsSkeleton rowCount={1} />} isErrorInline>
         {(items) => (
           <RowGroup>
             {items.some(isUpcoming) ? (

@@ -20,7 +20,7 @@ export function WeeklyHoursSection(): ReactElement {
       title={t('availability.hours.title')}
       trailing={<PendingBadge recordId="availability" />}
     >
-      <QueryContent query={useAvailability()}>
+      <QueryContent query={useAvailability()} isErrorInline>
         {(rules) => (
           <RowGroup>
             <View className="gap-2.5 px-4 py-4">
@@ -51,11 +51,11 @@ function DaySummary({ weekday, ranges }: { weekday: number; ranges: HoursRange[]
   const color = isOpen ? 'foreground' : 'muted';
   const hoursTexts = isOpen ? ranges.map(formatHours) : [t('availability.hours.closed')];
   return (
-    <View accessible className="flex-row gap-1">
+    <View accessible className="flex-row gap-3">
       <Text variant="secondary" weight="semibold" color={color}>
         {formatDayName(weekday)}
       </Text>
-      <View className="flex-1 flex-row flex-wrap justify-end gap-x-2">
+      <View className="flex-1 flex-row flex-wrap justify-end gap-x-3">
         {hoursTexts.map((text) => (
           <Text key={text} variant="secondary" color={color} className="text-right">
             {text}

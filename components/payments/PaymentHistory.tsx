@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { NextPageButton } from '@/components/payments/NextPageButton';
 import { PaymentRow } from '@/components/payments/PaymentRow';
 import { Card } from '@/components/ui/Card';
+import { LoadError } from '@/components/ui/LoadError';
 import { Notice } from '@/components/ui/Notice';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { RowsSkeleton } from '@/components/ui/Skeleton';
@@ -11,7 +12,6 @@ import { Text } from '@/components/ui/Text';
 import { useIsOffline } from '@/hooks/data/useSyncState';
 import type { PagedResult } from '@/hooks/payments/usePagedQuery';
 import { usePaymentLabels } from '@/hooks/payments/usePaymentLabels';
-import { describeError } from '@/translation/describeError';
 import type { Payment } from '@/types/models';
 
 /** The payments of one appointment or client, as a part of a longer page. */
@@ -23,13 +23,7 @@ export function PaymentHistory({ query }: { query: PagedResult<Payment> }): Reac
   if (!query.data) {
     if (isOffline) return <Notice icon="wifi-off" message={t('payments.section.offline')} />;
     if (!query.error) return <RowsSkeleton rowCount={1} />;
-    return (
-      <Notice
-        tone="error"
-        message={describeError(query.error)}
-        action={{ label: t('common.retry'), onPress: () => query.refetch() }}
-      />
-    );
+    return <LoadError error={query.error} onRetry={query.refetch} isInline />;
   }
   if (query.data.length === 0) {
     return (

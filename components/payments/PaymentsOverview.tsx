@@ -5,6 +5,7 @@ import { View } from 'react-native';
 
 import { PaymentAccountRow } from '@/components/payments/PaymentAccountRow';
 import { TotalsCard } from '@/components/payments/TotalsCard';
+import { LoadError } from '@/components/ui/LoadError';
 import { Notice } from '@/components/ui/Notice';
 import { Row } from '@/components/ui/Row';
 import { RowGroup } from '@/components/ui/RowGroup';
@@ -13,7 +14,6 @@ import type { DataResult } from '@/hooks/data/dataResult';
 import { usePractitioner } from '@/hooks/data/usePractitioner';
 import { useAdapters } from '@/hooks/useAdapters';
 import { usePracticeFormatter } from '@/hooks/usePracticeFormatter';
-import { describeError } from '@/translation/describeError';
 import type { Schemas } from '@/types/models';
 
 /** What stands above the list of payments. */
@@ -36,13 +36,7 @@ export function PaymentsOverview({
   return (
     <View className="gap-3">
       {!query.data && !query.error && <Skeleton className="h-[195px] rounded-card" />}
-      {query.error && (
-        <Notice
-          tone="error"
-          message={describeError(query.error)}
-          action={{ label: t('common.retry'), onPress: () => query.refetch() }}
-        />
-      )}
+      {query.error && <LoadError error={query.error} onRetry={query.refetch} isInline />}
       {summaries.map((summary) => (
         <TotalsCard key={summary.currency} summary={summary} />
       ))}

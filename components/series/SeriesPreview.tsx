@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ChoiceRow } from '@/components/ui/ChoiceRow';
+import { LoadError } from '@/components/ui/LoadError';
 import { Notice } from '@/components/ui/Notice';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { Section } from '@/components/ui/Section';
@@ -10,7 +11,6 @@ import { useDayFormatter } from '@/hooks/appointments/useDayFormatter';
 import { useIsOffline } from '@/hooks/data/useSyncState';
 import type { Occurrence, SeriesPlan } from '@/hooks/series/useSeriesPlan';
 import { usePracticeFormatter } from '@/hooks/usePracticeFormatter';
-import { describeError } from '@/translation/describeError';
 import { joinDetails } from '@/utils/text';
 
 /** The dates that will be saved, and the conflicting ones with a choice to skip each. */
@@ -25,13 +25,7 @@ export function SeriesPreview({ plan }: { plan: SeriesPlan }): ReactElement | nu
     return <Notice tone="warning" icon="wifi-off" message={t('series.plan.needsConnection')} />;
   if (!preview.isEnabled) return null;
   if (preview.error) {
-    return (
-      <Notice
-        tone="error"
-        message={describeError(preview.error)}
-        action={{ label: t('common.retry'), onPress: () => preview.refetch() }}
-      />
-    );
+    return <LoadError error={preview.error} onRetry={preview.refetch} isInline />;
   }
   if (!preview.data) return <RowsSkeleton rowCount={1} />;
 

@@ -6,6 +6,7 @@ import { RowsSkeleton } from '@/components/ui/Skeleton';
 interface QueryContentProps<Data> {
   query: { data: Data | undefined; error: unknown; refetch: () => unknown };
   skeleton?: ReactNode;
+  isErrorInline?: boolean;
   children: (data: Data) => ReactNode;
 }
 
@@ -13,9 +14,12 @@ interface QueryContentProps<Data> {
 export function QueryContent<Data>({
   query,
   skeleton = <RowsSkeleton />,
+  isErrorInline,
   children,
 }: QueryContentProps<Data>): ReactNode {
   if (query.data !== undefined) return children(query.data);
-  if (query.error) return <LoadError error={query.error} onRetry={query.refetch} />;
+  if (query.error) {
+    return <LoadError error={query.error} onRetry={query.refetch} isInline={isErrorInline} />;
+  }
   return skeleton;
 }
