@@ -6,12 +6,14 @@ import { DatedRecordsSection } from '@/components/availability/DatedRecordsSecti
 import { RecordRow } from '@/components/practice/RecordRow';
 import { useExtraHours } from '@/hooks/data/useAvailability';
 import { useDateLabels } from '@/hooks/practice/useDateLabels';
+import { useHoursFormatter } from '@/hooks/practice/useHoursFormatter';
 import { useToday } from '@/hooks/useToday';
 
 export function ExtraHoursSection(): ReactElement {
   const { t } = useTranslation();
   const today = useToday();
-  const { formatExtraHours } = useDateLabels();
+  const { formatDayTitle } = useDateLabels();
+  const { formatHours } = useHoursFormatter();
   return (
     <DatedRecordsSection
       title={t('availability.extraHours.title')}
@@ -26,7 +28,8 @@ export function ExtraHoursSection(): ReactElement {
           key={extraHours.id}
           recordId={extraHours.id}
           icon="calendar"
-          title={formatExtraHours(extraHours)}
+          title={formatDayTitle(extraHours.date)}
+          subtitle={formatHours(extraHours)}
           onPress={() => router.push(`/edit-extra-hours/${extraHours.id}`)}
         />
       )}

@@ -36,16 +36,18 @@ export function ServicePicker({ profile, selectedId, onSelect }: ServicePickerPr
               style={{ boxShadow: isSelected ? undefined : shadows.card }}
             >
               <View className="h-9 w-1 rounded-full" style={{ backgroundColor: service.colour }} />
-              <View className="flex-1">
-                <Text weight="semibold">{service.name}</Text>
-                <Text variant="secondary" color="muted">
-                  {joinDetails(
-                    t('common.minutes', { minutes: service.duration_min }),
-                    service.is_video_call ? t('booking.videoCall') : service.location,
-                  )}
-                </Text>
+              <View className="flex-1 flex-row flex-wrap items-center gap-x-3">
+                <View className="shrink grow basis-[120px]">
+                  <Text weight="semibold">{service.name}</Text>
+                  <Text variant="secondary" color="muted">
+                    {joinDetails(
+                      t('common.minutes', { minutes: service.duration_min }),
+                      service.is_video_call ? t('booking.videoCall') : service.location,
+                    )}
+                  </Text>
+                </View>
+                <Text weight="semibold">{formatPrice(service.price_cents, profile.currency)}</Text>
               </View>
-              <Text weight="semibold">{formatPrice(service.price_cents, profile.currency)}</Text>
               <SelectionMark shape="radio" isSelected={isSelected} />
             </Choice>
           );

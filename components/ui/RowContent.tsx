@@ -8,7 +8,7 @@ import { Text } from '@/components/ui/Text';
 export const ROW_CLASSES = 'min-h-[60px] flex-row items-center gap-3 px-4 py-3';
 
 /** At the default text size. With less room beside it, `trailing` wraps below the text. */
-const MIN_TEXT_WIDTH = 116;
+const MIN_TEXT_WIDTH = 108;
 
 export interface RowContentProps {
   title: string;

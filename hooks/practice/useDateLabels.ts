@@ -1,14 +1,14 @@
 import { useDayFormatter } from '@/hooks/appointments/useDayFormatter';
 import { useHoursFormatter } from '@/hooks/practice/useHoursFormatter';
 import { usePracticeFormatter } from '@/hooks/usePracticeFormatter';
-import type { ExtraHours, TimeOff } from '@/types/models';
+import type { TimeOff } from '@/types/models';
 import { toInstant, type LocalDate } from '@/utils/dates';
 import { capitalize, joinDetails } from '@/utils/text';
 import { toTimeOffInput } from '@/utils/timeOff';
 
 interface DateLabels {
   formatTimeOff: (timeOff: TimeOff) => string;
-  formatExtraHours: (extraHours: ExtraHours) => string;
+  formatDayTitle: (date: LocalDate) => string;
 }
 
 /** Says when time off or extra hours take place. A date in another year names its year. */
@@ -21,10 +21,14 @@ export function useDateLabels(): DateLabels {
     return formatMediumDay(toInstant(date, '12:00', timezone));
   }
 
+  function formatDayTitle(date: LocalDate): string {
+    return capitalize(formatDay(date));
+  }
+
   function formatTimeOff(timeOff: TimeOff): string {
     const input = toTimeOffInput(timeOff, timezone);
     const hasHours = input.extent === 'hours';
-    const firstDay = capitalize(formatDay(input.firstDate));
+    const firstDay = formatDayTitle(input.firstDate);
     if (input.firstDate === input.lastDate) {
       return joinDetails(firstDay, hasHours && formatHours(input));
     }
@@ -34,8 +38,5 @@ export function useDateLabels(): DateLabels {
       : `${firstDay} – ${lastDay}`;
   }
 
-  return {
-    formatTimeOff,
-    formatExtraHours: (hours) => joinDetails(capitalize(formatDay(hours.date)), formatHours(hours)),
-  };
+  return { formatDayTitle, formatTimeOff };
 }

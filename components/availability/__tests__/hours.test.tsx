@@ -78,7 +78,7 @@ describe('extra hours', () => {
     expect(app.server.data.extraHours).toMatchObject([
       { date: '2027-01-23', start_time: '09:00', end_time: '13:00' },
     ]);
-    expect(screen.getByText('Sat 23 Jan · 09:00 – 13:00')).toBeVisible();
+    expect(screen.getByRole('button', { name: 'Sat 23 Jan' })).toHaveTextContent(/09:00 – 13:00/);
   });
 
   test('refuses an overlap with other extra hours until it is fixed', async () => {
