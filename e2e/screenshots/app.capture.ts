@@ -70,6 +70,10 @@ test('empty', async ({ page, practice }) => {
 
 for (const [group, handleRoute] of Object.entries(UNAVAILABLE_DATA_HANDLERS)) {
   test(group, async ({ page }) => {
+    // A request timeout would replace a skeleton with an error in mid-group.
+    await page.addInitScript(() => {
+      Object.defineProperty(XMLHttpRequest.prototype, 'timeout', { set: () => {} });
+    });
     await page.route(isDataRequest, handleRoute);
     const ids = await openDemo(page);
     await captureScreens(page, group, { ...LIST_SCREENS, ...listDetailScreens(ids) });

@@ -103,7 +103,7 @@ export function listSecondaryScreens(timeOffId: string, extraHoursId: string): S
     'import-preview': ['/import-clients', chooseImportFile, waitForText('Add 2 clients')],
     'time-zone': ['/settings', clickLast(/^Time zone/)],
     lock: [
-      (page) => page.evaluate(() => localStorage.removeItem('secure.last-activity')),
+      (page) => page.addInitScript(() => localStorage.removeItem('secure.last-activity')),
       (page) => page.reload(),
       clickLast('Other face'),
     ],
