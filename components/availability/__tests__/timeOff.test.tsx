@@ -1,10 +1,11 @@
 import { screen } from '@testing-library/react-native';
 
 import { buildAppointment, buildClient, buildTimeOff } from '@/test/factories';
-import { fillField, pickValue, pressButton, pressRole, renderPracticePage } from '@/test/practice';
+import { pickValue, pressButton, pressControl, typeText } from '@/test/interactions';
+import { renderPage } from '@/test/renderApp';
 
 async function openNewTimeOff(data = {}) {
-  const app = await renderPracticePage('/availability', { data });
+  const app = await renderPage('/availability', { data });
   await pressButton('Add time off');
   return app;
 }
@@ -13,7 +14,7 @@ test('adds whole days in the timezone of the practice', async () => {
   const app = await openNewTimeOff();
   await pickValue(/First day/, '2027-03-27');
   await pickValue(/Last day/, '2027-03-28');
-  await fillField(/^Label/, 'Easter');
+  await typeText(/^Label/, 'Easter');
   await pressButton('Save');
 
   expect(app.server.data.timeOff).toMatchObject([
@@ -24,7 +25,7 @@ test('adds whole days in the timezone of the practice', async () => {
 
 test('adds some hours', async () => {
   await openNewTimeOff();
-  await pressRole('radio', 'Some hours');
+  await pressControl('radio', 'Some hours');
   await pickValue(/Date/, '2027-01-14');
   await pickValue(/End/, '16:30');
   await pressButton('Save');
@@ -34,7 +35,7 @@ test('adds some hours', async () => {
 
 test('refuses an end before the start', async () => {
   const app = await openNewTimeOff();
-  await pressRole('radio', 'Some hours');
+  await pressControl('radio', 'Some hours');
   await pickValue(/End/, '13:00');
   await pressButton('Save');
 
@@ -52,7 +53,7 @@ test('asks before it discards a picked date', async () => {
 
 test('deletes time off', async () => {
   const data = { timeOff: [buildTimeOff({ label: 'Training' })] };
-  const app = await renderPracticePage('/availability', { data });
+  const app = await renderPage('/availability', { data });
   await pressButton(/Training/);
   await pressButton(/Delete this time off/);
   await pressButton('Delete');
@@ -110,7 +111,7 @@ describe('over booked appointments', () => {
 
   test('emails a shared address once its switch is turned on', async () => {
     const app = await saveSickDay();
-    await pressRole('switch', /family@example.com/);
+    await pressControl('switch', /family@example.com/);
     await cancelAll();
 
     expect(listNotifyFlags(app)).toEqual([true, true, false, false]);
