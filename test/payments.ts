@@ -5,6 +5,7 @@ import type { Adapters, PermissionState } from '@/services/adapters/types';
 import { buildAppointment, buildClient, buildPractitioner } from '@/test/factories';
 import type { FakeApi } from '@/test/fakeApi/FakeApi';
 import { buildErrorResponse, type FakeData } from '@/test/fakeApi/types';
+import { pressButton } from '@/test/interactions';
 import { renderApp } from '@/test/renderApp';
 import { advanceTime } from '@/test/testDevice';
 
@@ -130,12 +131,6 @@ export async function renderPaymentApp(options: PaymentAppOptions = {}) {
 
   const listStatuses = () => app.server.data.payments.map(({ status }) => status);
   return { ...app, provider, settleCharge, listStatuses };
-}
-
-/** Presses the topmost button with that name, which is a sheet's when one is open. */
-export async function pressButton(name: string | RegExp) {
-  fireEvent.press(screen.getAllByRole('button', { name }).at(-1)!);
-  await advanceTime();
 }
 
 export function typeAmount(text: string) {

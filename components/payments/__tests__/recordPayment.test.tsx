@@ -3,7 +3,8 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { confirmPickerValue } from '@/test/adapters/TestDateTimePicker';
 import { buildPayment } from '@/test/factories';
 import { createNetworkError } from '@/test/fakeApi/FakeApi';
-import { appointment, pressButton, renderPaymentApp, typeAmount } from '@/test/payments';
+import { pressButton } from '@/test/interactions';
+import { appointment, renderPaymentApp, typeAmount } from '@/test/payments';
 import { advanceTime } from '@/test/testDevice';
 
 const url = `/record-payment/${appointment.id}`;

@@ -3,13 +3,13 @@ import { router } from 'expo-router';
 
 import { showToast } from '@/stores/toast';
 import { buildAppointment, buildPayment, buildPractitioner } from '@/test/factories';
+import { pressButton } from '@/test/interactions';
 import {
   appointment,
   APPROVED,
   client,
   createLocation,
   DECLINED,
-  pressButton,
   renderPaymentApp,
   startCardPayment,
   typeAmount,
