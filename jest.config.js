@@ -28,6 +28,8 @@ function createProject(platform) {
 
 module.exports = {
   projects: [createProject('ios'), createProject('android')],
+  // The default leaves one core idle, which halves the speed of a two-core machine.
+  maxWorkers: '100%',
   // Routes load on first render, so with an empty cache a test also waits for their transformation.
   testTimeout: 240_000,
 };
