@@ -3,7 +3,7 @@ import type { Page } from '@playwright/test';
 import { PREVIEW_URL } from './support/addresses';
 import { expect, test } from './support/fixtures';
 import { waitForEmail } from './support/inbox';
-import { createUniqueEmail, PASSWORD, publicApi } from './support/practice';
+import { createPractice, createUniqueEmail, PASSWORD, publicApi } from './support/practice';
 import { getSystemDialog, openSignedIn } from './support/preview';
 
 const NEW_PASSWORD = 'a-brand-new-password';
@@ -154,7 +154,9 @@ test('the lock outlasts a reload, and biometrics lift it', async ({ page, practi
   await expect(practitionerName).toBeVisible();
 });
 
-test('a deleted account can no longer sign in or be booked', async ({ page, practice }) => {
+test('a deleted account can no longer sign in or be booked', async ({ page }) => {
+  // Deletion frees the slug, which a parallel test with the default name would then take.
+  const practice = await createPractice({ display_name: 'Odile Vasseur' });
   await openSignedIn(page, practice, '/settings');
   await clickButton(page, 'Delete account');
 

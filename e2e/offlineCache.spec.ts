@@ -13,11 +13,11 @@ test('a cold start without the server shows the cached agenda, then catches up',
   await practice.createAppointment({ starts_at: toInstant(date, '10:00') });
   await openSignedIn(page, practice, `/agenda?date=${date}`);
   await expect(page.getByRole('button', { name: /Marie Dubois/ })).toBeVisible();
-  // Ten months and the unseen activity, each with its manifest.
+  // The eleven UTC months that cover ten months in Paris, and the unseen activity.
   await page.waitForFunction(
     () =>
       Object.keys(localStorage).filter((key) => /cache\/\["appointments".*\]$/.test(key)).length ===
-      11,
+      12,
   );
 
   await page.route(
