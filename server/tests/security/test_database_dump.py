@@ -41,9 +41,12 @@ async def test_account_deletion_leaves_exactly_the_other_practitioners_rows(
 
     await api.request("DELETE", "/practitioner", json={"password": PASSWORD})
 
-    # The account had rows in every table, so a new table cannot escape this test.
+    # The account had rows in every table, so a new table cannot escape this test. Celery's broker
+    # tables exist only after a test has started a worker.
     unused_tables = [
-        table for table, rows in rows_with_account.items() if rows == rows_without_account[table]
+        table
+        for table, rows in rows_with_account.items()
+        if rows == rows_without_account[table] and not table.startswith("kombu_")
     ]
     assert unused_tables == ["alembic_version"]
     assert dump_rows(database_url) == rows_without_account
