@@ -34,11 +34,15 @@ export function getBlockHour(appointment: Appointment, view: GridView = 'day') {
   return Math.round((getFrame(getBlock(appointment)).top / GRID_METRICS[view].hourHeight) * 4) / 4;
 }
 
-export async function tapGrid(date: string, hour: number, view: GridView = 'day') {
+/** `slideX` is how far the pointer travels before its release. */
+export async function tapGrid(date: string, hour: number, view: GridView = 'day', slideX = 0) {
   const area = screen.getByTestId(`day-${date}`, { includeHiddenElements: true });
-  const nativeEvent = { locationY: hour * GRID_METRICS[view].hourHeight + 2, pageX: 0, pageY: 0 };
-  fireEvent(area, 'pressIn', { nativeEvent });
-  fireEvent.press(area, { nativeEvent });
+  const start = { locationY: hour * GRID_METRICS[view].hourHeight + 2, pageX: 0, pageY: 0 };
+  const release = { ...start, pageX: slideX };
+  fireEvent(area, 'startShouldSetResponderCapture', { nativeEvent: start });
+  // A release within the press delay reports both events.
+  fireEvent(area, 'pressIn', { nativeEvent: release });
+  fireEvent.press(area, { nativeEvent: release });
   await advanceTime();
 }
 

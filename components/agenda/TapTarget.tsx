@@ -9,13 +9,14 @@ interface TapTargetProps extends Omit<PressableProps, 'onPress'> {
 }
 
 /** A `Pressable` inside a swipe or a drag: a mouse reports a click at the end of those too. */
-export function TapTarget({ onTap, onPressIn, ...pressableProps }: TapTargetProps): ReactElement {
-  const originRef = useRef<{ pageX: number; pageY: number; locationY?: number } | null>(null);
+export function TapTarget({ onTap, ...pressableProps }: TapTargetProps): ReactElement {
+  const originRef = useRef<{ pageX: number; pageY: number; locationY: number } | null>(null);
 
-  function handlePressIn(event: GestureResponderEvent): void {
+  // `onPressIn` has a delay. A release within that delay calls it with the release position.
+  function recordOrigin(event: GestureResponderEvent): boolean {
     const { pageX, pageY, locationY } = event.nativeEvent;
     originRef.current = { pageX, pageY, locationY };
-    onPressIn?.(event);
+    return false;
   }
 
   function handlePress(event: GestureResponderEvent): void {
@@ -28,5 +29,11 @@ export function TapTarget({ onTap, onPressIn, ...pressableProps }: TapTargetProp
     onTap(origin?.locationY ?? 0);
   }
 
-  return <Pressable {...pressableProps} onPressIn={handlePressIn} onPress={handlePress} />;
+  return (
+    <Pressable
+      {...pressableProps}
+      onStartShouldSetResponderCapture={recordOrigin}
+      onPress={handlePress}
+    />
+  );
 }

@@ -22,3 +22,12 @@ test('tapping Tuesday 10:00 and saving a new client shows a block in all three v
     screen.getByRole('button', { name: 'Tuesday 19 January, 1 appointment' }),
   ).toBeOnTheScreen();
 });
+
+test('a swipe that ends within the press delay opens no form', async () => {
+  setPhoneWindow();
+  await renderApp({ url: '/agenda?date=2027-01-19' });
+
+  await tapGrid('2027-01-19', 10, 'day', -240);
+
+  expect(screen.queryByPlaceholderText('Search or add a client')).not.toBeOnTheScreen();
+});
