@@ -39,27 +39,37 @@ export function useGridScroll(defaultTopMinute: number): {
   const height = useSharedValue(useWindowDimensions().height);
   const onScroll = useAnimatedScrollHandler((event) => offset.set(event.contentOffset.y));
 
-  useFocusEffect(
-    useCallback(() => {
-      if (!scrollRequest || !isLaidOut) return;
+  const applyScrollRequest = useCallback(
+    ({ animated }: { animated: boolean }) => {
+      if (!scrollRequest) return;
       clearScrollRequest();
       if (scrollRequest.minute === null) {
-        scrollRef.current?.scrollTo({ y: defaultTopMinute * minuteHeight });
+        scrollRef.current?.scrollTo({ y: defaultTopMinute * minuteHeight, animated });
         return;
       }
       const top = scrollRequest.minute * minuteHeight;
       const margin = REVEAL_MARGIN_MINUTES * minuteHeight;
       const isVisible = top >= offset.get() && top + margin <= offset.get() + height.get();
-      if (!isVisible) scrollRef.current?.scrollTo({ y: Math.max(0, top - margin) });
-    }, [scrollRequest, isLaidOut, defaultTopMinute, minuteHeight, scrollRef, offset, height]),
+      if (!isVisible) scrollRef.current?.scrollTo({ y: Math.max(0, top - margin), animated });
+    },
+    [scrollRequest, defaultTopMinute, minuteHeight, scrollRef, offset, height],
+  );
+
+  useFocusEffect(
+    useCallback(() => {
+      if (isLaidOut) applyScrollRequest({ animated: true });
+    }, [isLaidOut, applyScrollRequest]),
   );
 
   function onLayout({ nativeEvent: { layout } }: LayoutChangeEvent): void {
     // A screen beneath another can report an empty layout.
     if (layout.height === 0) return;
     height.set(layout.height - TAB_BAR_OVERLAP);
+    if (isLaidOut) return;
     // A browser ignores `contentOffset`.
-    if (!isLaidOut) scrollRef.current?.scrollTo({ ...initialOffset, animated: false });
+    scrollRef.current?.scrollTo({ ...initialOffset, animated: false });
+    // Without animation, so that the first touch does not land on a moving grid.
+    applyScrollRequest({ animated: false });
     setIsLaidOut(true);
   }
 
