@@ -68,6 +68,8 @@ export interface StoredDraft {
   baseNotes: string | null;
   /** Whom the note is about, when the draft's key has no id to say it. */
   subject?: string;
+  /** The client whose deletion erases the draft. */
+  clientId?: string;
 }
 
 export interface Rejection {

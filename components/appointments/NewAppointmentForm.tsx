@@ -53,7 +53,7 @@ export function NewAppointmentForm({
   // Keyed by client, so that a restored draft never lands on someone else's appointment.
   const draft = useDraft(
     `new-appointment-notes/${selection.client?.id ?? 'new-client'}`,
-    { notes: null },
+    { notes: null, client_id: selection.client?.id },
     selection.client?.id ? undefined : selection.client?.name,
   );
 

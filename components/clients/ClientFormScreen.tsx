@@ -67,7 +67,7 @@ export function ClientFormScreen({ client, searchText = '' }: ClientFormScreenPr
   const draftSubject = initialClient ? undefined : getFullName({ first_name, last_name });
   const draft = useDraft(
     getClientNotesDraftKey(initialClient?.id ?? 'new-client'),
-    { notes: initialClient?.notes ?? '' },
+    initialClient ?? { notes: '' },
     draftSubject,
   );
   const leaveScreen = useDiscardGuard(isDirty, draft.clearDraft);

@@ -23,10 +23,10 @@ function showFailure(): void {
 /**
  * Unsaved notes of `record` that survive the lock and a kill. `key` is stored in clear text, so
  * build it from ids: `client-notes/${client.id}`. Deleting a record clears the drafts whose key
- * holds its id. For a person without an id, pass their name as `subject`: a draft is only restored
- * for the same one.
+ * holds its id, and deleting a client also clears those whose `record` has their `client_id`. For a
+ * person without an id, pass their name as `subject`: a draft is only restored for the same one.
  */
-export function useDraft<T extends { notes: string | null }>(
+export function useDraft<T extends { notes: string | null; id?: string; client_id?: string }>(
   key: string,
   record: T,
   subject?: string,
@@ -34,6 +34,7 @@ export function useDraft<T extends { notes: string | null }>(
   const sessionManager = useSessionManager();
   const [{ drafts }] = useState(() => sessionManager.getAccount());
   const savedNotes = record.notes;
+  const clientId = record.client_id ?? record.id;
 
   const { baseNotes, ...draft } = useMemo(() => {
     const stored = drafts.get(key);
@@ -44,12 +45,12 @@ export function useDraft<T extends { notes: string | null }>(
       baseNotes,
       initialDraft: restored?.text,
       saveDraft: (text: string) =>
-        void drafts.set(key, { text, baseNotes, subject }).catch(showFailure),
+        void drafts.set(key, { text, baseNotes, subject, clientId }).catch(showFailure),
       clearDraft: () => {
         if (drafts.get(key)?.subject === subject) drafts.delete(key).catch(showFailure);
       },
     };
-  }, [drafts, key, savedNotes, subject]);
+  }, [drafts, key, savedNotes, subject, clientId]);
 
   return { ...draft, baseRecord: { ...record, notes: baseNotes } };
 }

@@ -47,7 +47,7 @@ export function useWrites(): Writes {
     const getSnapshot = () => getPracticeSnapshot(sessionManager.queryClient);
     const enqueueWrite = async (write: Write | ResourceWrite<Resource> | null): Promise<void> => {
       // The builders pair each resource with its record, which a generic type cannot show.
-      if (write) await sessionManager.getAccount().writeQueue.enqueue(write as Write);
+      if (write) await sessionManager.getAccount().enqueueWrite(write as Write);
     };
     return {
       createRecord: async (resource, fields, options = {}) => {

@@ -26,9 +26,10 @@ export async function fetchData<T>(url: string, params?: object): Promise<T> {
 export async function fetchOptionalData<T>(
   url: string,
   missingCode: ApiErrorCode,
+  params?: object,
 ): Promise<T | null> {
   try {
-    return await fetchData<T>(url);
+    return await fetchData<T>(url, params);
   } catch (error) {
     if (toApiError(error).code === missingCode) return null;
     throw error;
@@ -38,6 +39,13 @@ export async function fetchOptionalData<T>(
 async function fetchClients(cursor?: string): Promise<Client[]> {
   const page = await fetchData<ClientPage>('/clients', { limit: CLIENT_PAGE_SIZE, cursor });
   return page.next_cursor ? [...page.items, ...(await fetchClients(page.next_cursor))] : page.items;
+}
+
+/** False for a client whose create never reached the server. */
+export async function fetchIsClientDeleted(clientId: string): Promise<boolean> {
+  if (await fetchOptionalData(`/clients/${clientId}`, 'not_found')) return false;
+  // A deleted client's history stays readable, while an unknown client's gets 404.
+  return (await fetchOptionalData('/appointments', 'not_found', { client_id: clientId })) !== null;
 }
 
 export async function fetchAppointments(filter: AppointmentFilter): Promise<Appointment[]> {

@@ -1,10 +1,11 @@
 import { MutationObserver, type QueryClient } from '@tanstack/react-query';
+import { t } from 'i18next';
 
 import type { Credentials } from '@/services/api/credentials';
 import { CachePersister } from '@/services/cache/CachePersister';
 import { refreshAppointment, refreshCache, refreshRecord } from '@/services/cache/cacheRefresh';
 import { getCachedAppointments } from '@/services/cache/cacheUpdates';
-import { clientsQuery } from '@/services/cache/queries';
+import { clientsQuery, fetchIsClientDeleted } from '@/services/cache/queries';
 import { startQueryRetries } from '@/services/cache/queryRetries';
 import { bookingEvents } from '@/services/events/bookingEvents';
 import { openEventStream } from '@/services/events/eventStream';
@@ -14,6 +15,7 @@ import { sendWrite } from '@/services/writes/sendWrite';
 import { WriteQueue } from '@/services/writes/WriteQueue';
 import type { ChangedResource, StreamEvent } from '@/types/models';
 import type { RejectedWrite, StoredDraft, Write } from '@/types/writes';
+import { eraseClientFromWrite, listWriteClientIds } from '@/utils/clientErasure';
 import { Emitter } from '@/utils/emitter';
 import { Mutex } from '@/utils/mutex';
 
@@ -93,6 +95,13 @@ export class AccountData {
     };
   }
 
+  /** Resolves once `write` is on disk. A client's deletion also erases their unsaved text. */
+  async enqueueWrite(write: Write): Promise<void> {
+    await this.writeQueue.enqueue(write);
+    // The write is stored, so this must not fail it. `sendWrite` repeats the erasure.
+    await Promise.allSettled([this.applyClientDeletion(write)]);
+  }
+
   refreshRecord(resource: ChangedResource, recordId: string | null): Promise<void> {
     return this.runRefresh(() => refreshRecord(this.queryClient, resource, recordId));
   }
@@ -104,6 +113,8 @@ export class AccountData {
     await this.writeQueue.replay();
     this.isSynchronizing = false;
     this.refreshAll();
+    // After a failure, the next synchronization checks again.
+    await Promise.allSettled([this.eraseDeletedClients()]);
   }
 
   private refreshAll(): void {
@@ -135,13 +146,49 @@ export class AccountData {
     const clients = this.queryClient.getQueryData(clientsQuery.queryKey);
     if (!clients || clients.some(({ id }) => id === clientId)) return;
     const appointments = getCachedAppointments(this.queryClient, { clientId });
-    await this.clearDrafts([clientId, ...appointments.map(({ id }) => id)]);
+    await this.clearDrafts(appointments.map(({ id }) => id));
+    await this.eraseClient(clientId);
   }
 
-  /** Clears the drafts whose key contains one of `recordIds`. */
+  /** For a deletion whose event was missed, or that preceded the rejection of a write. */
+  private async eraseDeletedClients(): Promise<void> {
+    for (const write of this.writeQueue.rejectedWrites) {
+      // A deletion that is blocked by the client's rejected create is never sent.
+      if (write.rejection.blockedBy) await this.applyClientDeletion(write);
+    }
+    const clientIds = new Set([
+      ...this.writeQueue.rejectedWrites.flatMap(listWriteClientIds),
+      ...this.drafts.listKeys().flatMap((key) => this.drafts.get(key)?.clientId ?? []),
+    ]);
+    for (const clientId of clientIds) {
+      // Exclusive, so that the client's create is not sent between the two requests of the check.
+      await this.runWhileOpen(async () => {
+        if (await fetchIsClientDeleted(clientId)) await this.eraseClient(clientId);
+      });
+    }
+  }
+
+  private async applyClientDeletion(write: Write): Promise<void> {
+    if (write.action !== 'delete' || write.resource !== 'clients') return;
+    const appointmentIds = (write.effects.appointments ?? []).map(({ record }) => record.id);
+    await this.clearDrafts(appointmentIds);
+    await this.eraseClient(write.record.id);
+  }
+
+  /** Erases the client from the drafts and the rejected writes. */
+  private async eraseClient(clientId: string): Promise<void> {
+    await this.clearDrafts([clientId]);
+    await this.writeQueue.updateRejected((write) =>
+      eraseClientFromWrite(write, clientId, t('common.deletedClient')),
+    );
+  }
+
+  /** Clears the drafts whose key or `clientId` holds one of `recordIds`. */
   private async clearDrafts(recordIds: string[]): Promise<void> {
     for (const key of this.drafts.listKeys()) {
-      if (recordIds.some((id) => key.includes(id))) await this.drafts.delete(key);
+      const clientId = this.drafts.get(key)?.clientId;
+      if (recordIds.some((id) => key.includes(id) || id === clientId))
+        await this.drafts.delete(key);
     }
   }
 
@@ -152,9 +199,6 @@ export class AccountData {
     await mutation.mutate();
     // Otherwise a kill could leave the change neither in the queue nor in the stored cache.
     await this.cachePersister.flush();
-    if (write.action === 'delete') {
-      const appointmentIds = (write.effects.appointments ?? []).map(({ record }) => record.id);
-      await this.clearDrafts([write.record.id, ...appointmentIds]);
-    }
+    await this.applyClientDeletion(write);
   }
 }

@@ -53,6 +53,10 @@ export class WriteQueue {
     return this.entries.length + this.unreadableCount;
   }
 
+  get rejectedWrites(): RejectedWrite[] {
+    return this.entries.filter(isRejected);
+  }
+
   async load(): Promise<void> {
     const { values, unreadableNames } = await this.options.storage.readAll<Entry>(STORAGE_PREFIX);
     this.setEntries([...values.values()]);
@@ -69,9 +73,9 @@ export class WriteQueue {
   /** Resolves once `write` is on disk. */
   async enqueue(write: Write): Promise<void> {
     await this.mutex.runExclusive(() => {
-      const blocker = this.entries
-        .filter(isRejected)
-        .find((entry) => entry.action === 'create' && dependsOnWrite(write, entry));
+      const blocker = this.rejectedWrites.find(
+        (entry) => entry.action === 'create' && dependsOnWrite(write, entry),
+      );
       return this.saveEntry({
         ...write,
         id: randomUUID(),
@@ -92,6 +96,17 @@ export class WriteQueue {
   /** Removes one rejected write. Those that it blocks stay listed, with what was typed. */
   discard(writeId: string): Promise<void> {
     return this.mutex.runExclusive(() => this.removeEntry(writeId));
+  }
+
+  /** Replaces each rejected write with the result of `update`. Null removes it. */
+  updateRejected(update: (write: RejectedWrite) => RejectedWrite | null): Promise<void> {
+    return this.mutex.runExclusive(async () => {
+      for (const write of this.rejectedWrites) {
+        const updatedWrite = update(write);
+        if (updatedWrite === null) await this.removeEntry(write.id);
+        else if (updatedWrite !== write) await this.saveEntry(updatedWrite);
+      }
+    });
   }
 
   /** Sends the pending writes now. Resolves to the error that interrupted it, or null. */
@@ -186,7 +201,7 @@ export class WriteQueue {
     if (this.isStopped) return;
     useSyncStore.setState({
       pendingWrites: entries.filter((entry) => !entry.rejection),
-      rejectedWrites: entries.filter(isRejected),
+      rejectedWrites: this.rejectedWrites,
     });
   }
 

@@ -82,6 +82,10 @@ function addCollectionRoutes<T extends { id: string }>(
 }
 
 function addAppointmentRoutes(addRoute: AddRoute, data: FakeData) {
+  // A deleted client leaves `data.clients`, and their history stays readable.
+  const initialClients = [...data.clients];
+  const isKnownClient = (clientId: unknown) =>
+    [...initialClients, ...data.clients].some(({ id }) => id === clientId);
   const isOccupying = ({ status }: Appointment) => status === 'booked' || status === 'completed';
 
   function serialize(appointment: Appointment): Appointment {
@@ -126,10 +130,11 @@ function addAppointmentRoutes(addRoute: AddRoute, data: FakeData) {
       return hasOverlap ? buildErrorResponse(409, 'overlap') : undefined;
     },
   });
-  addRoute('GET', '/appointments', ({ params }) => [
-    200,
-    listAppointments(({ client_id }) => client_id === params.client_id).reverse(),
-  ]);
+  addRoute('GET', '/appointments', ({ params }) => {
+    const history = listAppointments(({ client_id }) => client_id === params.client_id).reverse();
+    const isKnown = history.length > 0 || isKnownClient(params.client_id);
+    return isKnown ? [200, history] : NOT_FOUND;
+  });
   addRoute('GET', '/agenda', ({ params: { from = '', to = '' } }) => [
     200,
     {
