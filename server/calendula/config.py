@@ -32,6 +32,7 @@ class Settings(DatabaseSettings):
 
     jwt_secret: SecretStr = Field(min_length=32)
     encryption_keys: Annotated[list[SecretStr], NoDecode] = Field(min_length=1)
+    signup_limit_per_hour: int = Field(default=10, ge=1)
 
     smtp_host: str
     smtp_port: int = Field(default=587, ge=1, le=65535)

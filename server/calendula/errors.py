@@ -23,6 +23,7 @@ class ErrorCode(StrEnum):
     INVALID_RESET_TOKEN = auto()
     INVALID_TOKEN = auto()
     ONBOARDING_REQUIRED = auto()
+    SIGNUP_RATE_LIMITED = auto()
     SLUG_TAKEN = auto()
 
     APPOINTMENT_HAS_PAYMENTS = auto()

@@ -67,6 +67,14 @@ describe('sign-up', () => {
     await pressButton('Create account');
     expect(screen.getByText('An account already uses this email address.')).toBeOnTheScreen();
   });
+
+  test('says when to try again after the rate limit', async () => {
+    const app = await renderSignedOut('/sign-up');
+    app.server.fail('POST', '/auth/signup', 429, 'signup_rate_limited');
+    fillFields({ 'Email address': EMAIL, Password: TEST_PASSWORD });
+    await pressButton('Create account');
+    expect(screen.getByText(/from this network\. Try again in an hour/)).toBeOnTheScreen();
+  });
 });
 
 test('a password reset is requested for the email typed at sign-in', async () => {

@@ -24,6 +24,7 @@ from calendula.auth.schemas import (
     TokenPair,
 )
 from calendula.auth.sessions import revoke_auth_sessions, rotate_token_pair, start_auth_session
+from calendula.auth.signup_limit import count_signup_attempt
 from calendula.dependencies import AppSettings, ClientAddress, DatabaseSession, Now
 from calendula.events.publishing import publish_data_change
 from calendula.events.schemas import Resource
@@ -33,9 +34,14 @@ router = APIRouter(prefix="/auth", tags=["auth"])
 
 @router.post("/signup", status_code=HTTPStatus.CREATED)
 async def sign_up(
-    body: SignupRequest, session: DatabaseSession, settings: AppSettings, now: Now
+    body: SignupRequest,
+    session: DatabaseSession,
+    settings: AppSettings,
+    client_address: ClientAddress,
+    now: Now,
 ) -> TokenPair:
-    """409 `email_taken`."""
+    """409 `email_taken`; 429 `signup_rate_limited` after too many attempts from one address."""
+    await count_signup_attempt(session, client_address, settings.signup_limit_per_hour, now)
     account = await create_account(session, body.email, body.password, now)
     return await start_auth_session(session, account.id, settings.jwt_secret, now)
 

@@ -52,6 +52,7 @@ class RateLimit:
     name: str
     max_count: int
     window: timedelta
+    error_code: ErrorCode = ErrorCode.RATE_LIMITED
 
 
 def _hash_keys(limit: RateLimit, subjects: Sequence[str]) -> list[str]:
@@ -73,7 +74,7 @@ async def check_rate_limit(
     if blocked_until is not None:
         raise ApiError(
             HTTPStatus.TOO_MANY_REQUESTS,
-            ErrorCode.RATE_LIMITED,
+            limit.error_code,
             f"Rate limit {limit.name} of {limit.max_count} reached.",
             headers={"Retry-After": str(math.ceil((blocked_until - now).total_seconds()))},
         )

@@ -4,6 +4,7 @@ import pytest
 from sqlalchemy import select
 
 from calendula.auth.models import Account, RefreshToken
+from calendula.dependencies import get_settings
 from calendula.tokens import hash_token
 from tests.support.factory import build_auth_headers
 from tests.support.responses import read_error, read_field_errors
@@ -55,3 +56,50 @@ async def test_signup_reports_the_invalid_field(http, field, value, code):
     response = await http.post("/auth/signup", json=CREDENTIALS | {field: value})
 
     assert read_field_errors(response) == {field: code}
+
+
+@pytest.fixture
+def sign_up(app, settings, monkeypatch, create_http):
+    """Signs up under a limit of 2 attempts an hour."""
+    limited_settings = settings.model_copy(update={"signup_limit_per_hour": 2})
+    monkeypatch.setitem(app.dependency_overrides, get_settings, lambda: limited_settings)
+
+    async def post(name, address="192.0.2.1"):
+        credentials = CREDENTIALS | {"email": f"{name}@example.com"}
+        return await create_http(address).post("/auth/signup", json=credentials)
+
+    return post
+
+
+@pytest.fixture
+async def exhausted_limit(sign_up):
+    for name in ("first", "second"):
+        await sign_up(name)
+
+
+async def test_signup_past_the_limit_creates_no_account(exhausted_limit, sign_up, factory):
+    response = await sign_up("third")
+
+    assert read_error(response) == (429, "signup_rate_limited")
+    assert response.headers["Retry-After"] == "3600"
+    assert len(await factory.fetch_all(select(Account.id))) == 2
+
+
+async def test_signup_limit_is_per_address(exhausted_limit, sign_up):
+    assert (await sign_up("third", address="192.0.2.2")).status_code == 201
+
+
+async def test_signup_limit_ends_after_an_hour(exhausted_limit, sign_up, clock):
+    clock.advance(hours=1)
+
+    assert (await sign_up("third")).status_code == 201
+
+
+async def test_signup_limit_counts_attempts_with_a_taken_email(sign_up, practitioner):
+    assert [(await sign_up("anna")).status_code for _ in range(3)] == [409, 409, 429]
+
+
+async def test_concurrent_signups_stay_within_the_limit(sign_up):
+    responses = await asyncio.gather(*(sign_up(f"user{index}") for index in range(4)))
+
+    assert sorted(response.status_code for response in responses) == [201, 201, 429, 429]
