@@ -197,3 +197,21 @@ test('the agenda offers to extend a series that is ending', async ({ page, pract
     .poll(() => fetchBookedStarts(practice, series.client_id))
     .toEqual(SERIES_DATES.map((date) => toInstant(date, '10:00')));
 });
+
+test('a client added with an email address while offline gets the confirmation', async ({
+  page,
+  context,
+  practice,
+}) => {
+  const email = createUniqueEmail();
+  await openSignedIn(page, practice, `/new-appointment?date=${TUESDAY}`);
+  await page.getByPlaceholder('Search or add a client').fill('Idris Benali');
+  await page.getByRole('button', { name: /Add “Idris Benali”/ }).click();
+  await context.setOffline(true);
+  await page.getByRole('textbox', { name: 'Client’s email (optional)' }).fill(email);
+  await getButton(page, 'Save').click();
+  await expect(page.getByText(/^Saved: Idris Benali/)).toBeVisible();
+  await context.setOffline(false);
+
+  expect((await waitForEmail(email)).subject).toMatch(/^Appointment confirmed/);
+});

@@ -2,13 +2,28 @@ import Joi from 'joi';
 
 import type { Client, Service } from '@/types/models';
 import { allowNotes } from '@/utils/notesSchema';
-import { allowText, MAX_CLIENT_NAME_LENGTH, requireAmount } from '@/utils/validation';
+import {
+  allowEmail,
+  allowPhone,
+  allowText,
+  MAX_CLIENT_NAME_LENGTH,
+  requireAmount,
+} from '@/utils/validation';
 
 const MAX_REASON_LENGTH = 1000;
 const RECENT_CLIENT_COUNT = 5;
 
-export const optionalNotesSchema = Joi.object({ notes: allowNotes().empty('').default(null) });
+const optionalNotesSchema = Joi.object({ notes: allowNotes().empty('').default(null) });
 export const cancellationSchema = Joi.object({ cancel_reason: allowText(MAX_REASON_LENGTH) });
+
+/** What the appointment form asks of a client whom it creates. */
+export type ContactFields = Pick<Client, 'phone' | 'email'>;
+export type NewAppointmentFields = ContactFields & { notes: string | null };
+export type NewAppointmentValues = Record<keyof NewAppointmentFields, string>;
+
+export function createNewAppointmentSchema(country: string | null): Joi.ObjectSchema {
+  return optionalNotesSchema.keys({ phone: allowPhone(country), email: allowEmail() });
+}
 
 export function createEditSchema(currency: string, locale: string): Joi.ObjectSchema {
   return optionalNotesSchema

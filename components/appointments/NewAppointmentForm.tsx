@@ -1,7 +1,9 @@
 import type { ReactElement } from 'react';
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { ClientField } from '@/components/appointments/ClientField';
+import { NewClientContactFields } from '@/components/appointments/NewClientContactFields';
 import { NotifyClientSwitch } from '@/components/appointments/NotifyClientSwitch';
 import { SaveAppointmentButton } from '@/components/appointments/SaveAppointmentButton';
 import { ServiceField } from '@/components/appointments/ServiceField';
@@ -19,11 +21,17 @@ import {
 import { useDefaultStart, type StartParameters } from '@/hooks/appointments/useDefaultStart';
 import { useNewAppointment } from '@/hooks/appointments/useNewAppointment';
 import { useDraft } from '@/hooks/data/useDraft';
+import { usePractitioner } from '@/hooks/data/usePractitioner';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 import { useNow } from '@/hooks/useNow';
 import { useValidatedForm } from '@/hooks/useValidatedForm';
 import type { Client, Service } from '@/types/models';
-import { findActiveService, optionalNotesSchema } from '@/utils/appointmentForm';
+import {
+  createNewAppointmentSchema,
+  findActiveService,
+  type NewAppointmentFields,
+  type NewAppointmentValues,
+} from '@/utils/appointmentForm';
 import { buildRange, getTimeError } from '@/utils/appointmentTimes';
 import { getFullName } from '@/utils/text';
 
@@ -41,14 +49,13 @@ export function NewAppointmentForm({
   startParameters,
 }: NewAppointmentFormProps): ReactElement {
   const { t } = useTranslation();
+  const { country } = usePractitioner();
   const startsAt = useDefaultStart(startParameters, defaultService.duration_min);
   const selection = useAppointmentSelection({
     client: defaultClient ? { id: defaultClient.id, name: getFullName(defaultClient) } : null,
     serviceId: defaultService.id,
     range: buildRange(startsAt, defaultService.duration_min),
   });
-  const { check, notice, intervalWeeks, setIntervalWeeks, plan, save } =
-    useNewAppointment(selection);
   const timeError = getTimeError(selection.range, 'booked', useNow());
   // Keyed by client, so that a restored draft never lands on someone else's appointment.
   const draft = useDraft(
@@ -57,20 +64,34 @@ export function NewAppointmentForm({
     selection.client?.id ? undefined : selection.client?.name,
   );
 
-  const form = useValidatedForm<{ notes: string }, { notes: string | null }>({
-    schema: optionalNotesSchema,
-    defaultValues: { notes: '' },
-    onSubmit: async ({ notes }) => {
-      if (!selection.client) return;
-      await save(selection.client, notes);
-      draft.clearDraft();
-      leaveScreen();
-    },
+  const form = useValidatedForm<NewAppointmentValues, NewAppointmentFields>({
+    schema: createNewAppointmentSchema(country),
+    defaultValues: { phone: '', email: '', notes: '' },
+    onSubmit: saveAppointment,
   });
+  const emailText = useWatch({ control: form.control, name: 'email' });
+  const { check, notice, intervalWeeks, setIntervalWeeks, plan, save } = useNewAppointment(
+    selection,
+    emailText,
+  );
   const leaveScreen = useDiscardGuard(
     selection.isChanged || intervalWeeks !== null || form.formState.isDirty,
     draft.clearDraft,
   );
+
+  async function saveAppointment(fields: NewAppointmentFields): Promise<void> {
+    if (!selection.client) return;
+    await save(selection.client, fields);
+    draft.clearDraft();
+    leaveScreen();
+  }
+
+  function clearClient(): void {
+    draft.clearDraft();
+    form.resetField('phone');
+    form.resetField('email');
+    selection.setClient(null);
+  }
 
   function selectClient(choice: ClientChoice, client?: Client): void {
     selection.setClient(choice);
@@ -93,10 +114,7 @@ export function NewAppointmentForm({
         choice={selection.client}
         submitCount={form.formState.submitCount}
         onSelect={selectClient}
-        onClear={() => {
-          draft.clearDraft();
-          selection.setClient(null);
-        }}
+        onClear={clearClient}
       />
       <ServiceField
         services={services}
@@ -112,6 +130,7 @@ export function NewAppointmentForm({
           <SeriesPreview plan={plan} />
         </>
       )}
+      {selection.client && !selection.client.id && <NewClientContactFields form={form} />}
       <NotifyClientSwitch
         notice={notice}
         lastStartsAt={plan.keptOccurrences.at(-1)?.starts_at ?? selection.range.from}

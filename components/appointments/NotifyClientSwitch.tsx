@@ -7,9 +7,8 @@ import { Row } from '@/components/ui/Row';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import type { ClientNotice } from '@/hooks/appointments/useClientNotice';
 import { useNow } from '@/hooks/useNow';
-import type { Client } from '@/types/models';
 import { hasStarted } from '@/utils/appointmentTimes';
-import { getEmailBlocker } from '@/utils/clientNotice';
+import { getEmailBlocker, type Recipient } from '@/utils/clientNotice';
 import type { Instant } from '@/utils/dates';
 import { getFullName } from '@/utils/text';
 
@@ -38,7 +37,7 @@ export function NotifyClientRow({
   isShared,
   isOn,
   setIsOn,
-}: ClientNotice & { client: Client }): ReactElement {
+}: ClientNotice & { client: Recipient }): ReactElement {
   const { t } = useTranslation();
   const blocker = getEmailBlocker(client);
   return blocker ? (

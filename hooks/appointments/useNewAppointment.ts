@@ -15,7 +15,9 @@ import { usePractitioner } from '@/hooks/data/usePractitioner';
 import { useWrites } from '@/hooks/data/useWrites';
 import { useSeriesPlan, type SeriesPlan } from '@/hooks/series/useSeriesPlan';
 import { showAgendaTime } from '@/stores/agenda';
+import type { NewAppointmentFields } from '@/utils/appointmentForm';
 import { getRangeMinutes } from '@/utils/appointmentTimes';
+import { buildNewRecipient } from '@/utils/clientNotice';
 import { toLocalDate } from '@/utils/dates';
 
 interface NewAppointment {
@@ -25,11 +27,14 @@ interface NewAppointment {
   intervalWeeks: number | null;
   setIntervalWeeks: (intervalWeeks: number | null) => void;
   plan: SeriesPlan;
-  save: (client: ClientChoice, notes: string | null) => Promise<void>;
+  save: (client: ClientChoice, fields: NewAppointmentFields) => Promise<void>;
 }
 
-/** Checks and saves `selection` as one appointment or as a series. */
-export function useNewAppointment(selection: AppointmentSelection): NewAppointment {
+/** Checks and saves `selection` as one appointment or as a series. `emailText` is a new client's. */
+export function useNewAppointment(
+  selection: AppointmentSelection,
+  emailText: string,
+): NewAppointment {
   const { t } = useTranslation();
   const { timezone } = usePractitioner();
   const { formatDayAndTime } = useDayFormatter();
@@ -39,7 +44,10 @@ export function useNewAppointment(selection: AppointmentSelection): NewAppointme
   const { range, serviceId } = selection;
   const isRangeValid = getRangeMinutes(range) > 0;
   const check = useOverlapCheck(range, { isEnabled: isRangeValid });
-  const notice = useClientNotice(selection.client?.id);
+  const notice = useClientNotice(
+    selection.client?.id,
+    selection.client ? buildNewRecipient(selection.client.name, emailText) : undefined,
+  );
   const slotFields = { service_id: serviceId, starts_at: range.from, ends_at: range.to };
   const plan = useSeriesPlan({
     url: '/series',
@@ -48,8 +56,11 @@ export function useNewAppointment(selection: AppointmentSelection): NewAppointme
     isEnabled: intervalWeeks !== null && isRangeValid,
   });
 
-  async function save(client: ClientChoice, notes: string | null): Promise<void> {
-    const fields = { client_id: await resolveClient(client), notes };
+  async function save(
+    client: ClientChoice,
+    { notes, ...contact }: NewAppointmentFields,
+  ): Promise<void> {
+    const fields = { client_id: await resolveClient(client, contact), notes };
     if (intervalWeeks !== null) return plan.save({ ...fields, notify_client: notice.isOn });
 
     const { id } = await createRecord(

@@ -3,16 +3,16 @@ import type {
   ClientChoice,
 } from '@/hooks/appointments/useAppointmentSelection';
 import { useWrites } from '@/hooks/data/useWrites';
-import { splitFullName } from '@/utils/appointmentForm';
+import { splitFullName, type ContactFields } from '@/utils/appointmentForm';
 
 /** The id of the chosen client. A new one is created and selected, so a retry adds no duplicate. */
 export function useResolveClient({
   setClient,
-}: AppointmentSelection): (client: ClientChoice) => Promise<string> {
+}: AppointmentSelection): (client: ClientChoice, contact?: ContactFields) => Promise<string> {
   const { createRecord } = useWrites();
-  return async (client) => {
+  return async (client, contact) => {
     if (client.id) return client.id;
-    const { id } = await createRecord('clients', splitFullName(client.name));
+    const { id } = await createRecord('clients', { ...splitFullName(client.name), ...contact });
     setClient({ ...client, id });
     return id;
   };

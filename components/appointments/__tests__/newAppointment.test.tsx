@@ -79,6 +79,76 @@ describe('the client', () => {
   });
 });
 
+describe("a new client's contact details", () => {
+  const PHONE_LABEL = 'Client’s phone (optional)';
+  const EMAIL_LABEL = 'Client’s email (optional)';
+
+  async function addNewClient(data = {}) {
+    const app = await renderPage(FORM_URL, { data });
+    await typeText(SEARCH_LABEL, 'Idris');
+    await pressButton(/Add “Idris”/);
+    return app;
+  }
+
+  test('are saved offline, and the confirmation is requested on sync', async () => {
+    const app = await addNewClient();
+    await app.setOffline(true);
+    await typeText(PHONE_LABEL, '0612345678');
+    await typeText(EMAIL_LABEL, 'idris@example.com ');
+    expect(screen.getByRole('switch', { name: /idris@example.com/ })).toBeChecked();
+
+    await pressButton('Save');
+    await app.setOffline(false);
+
+    expect(app.server.data.clients).toMatchObject([
+      { phone: '+33612345678', email: 'idris@example.com' },
+    ]);
+    expect(getCreateBody(app).notify_client).toBe(true);
+  });
+
+  test('an incomplete address shows an error and creates nothing', async () => {
+    const app = await addNewClient();
+    await typeText(EMAIL_LABEL, 'idris@');
+
+    await pressButton('Save');
+
+    expect(screen.getByText(/^Enter an email address like/)).toBeOnTheScreen();
+    expect(app.server.data.clients).toEqual([]);
+  });
+
+  test("another client's address is not emailed by default", async () => {
+    const app = await addNewClient({ clients: [buildClient({ email: 'roux@example.com' })] });
+    await typeText(EMAIL_LABEL, 'Roux@example.com');
+
+    await pressButton('Save');
+
+    expect(getCreateBody(app).notify_client).toBe(false);
+  });
+
+  test('a switch turned off stays off when the address is corrected', async () => {
+    const app = await addNewClient();
+    await typeText(EMAIL_LABEL, 'idris@example.con');
+    await pressControl('switch', /Email the client/);
+    await typeText(EMAIL_LABEL, 'idris@example.com');
+
+    await pressButton('Save');
+
+    expect(getCreateBody(app).notify_client).toBe(false);
+  });
+
+  test('are dropped when a stored client is chosen instead', async () => {
+    const app = await addNewClient({ clients: [buildClient()] });
+    await typeText(EMAIL_LABEL, 'idris@');
+    await pressButton(/Idris/);
+    await pressButton(/Camille Roux/);
+    expect(screen.queryByLabelText(EMAIL_LABEL)).toBeNull();
+
+    await pressButton('Save');
+
+    expect(app.server.data.appointments).toHaveLength(1);
+  });
+});
+
 describe('the service', () => {
   const services = [
     buildService(),
