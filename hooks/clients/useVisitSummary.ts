@@ -9,7 +9,7 @@ import { joinDetails } from '@/utils/text';
 /** Beyond this, a day and a month no longer make the year obvious. */
 const MAX_DAYS_WITHOUT_YEAR = 180;
 
-/** "Last visit yesterday", or "No visit yet · next on 13 Jan". */
+/** "Last visit yesterday", or "No recorded visit · next on 13 Jan". */
 export function useVisitSummary({ last_visit_at, next_visit_at }: Client): string {
   const { t } = useTranslation();
   const { formatDate, timezone } = usePracticeFormatter();
