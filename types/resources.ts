@@ -36,7 +36,10 @@ export type CreatableResource = Exclude<Resource, 'practitioner' | 'payments'>;
 export type DeletableResource = Exclude<CreatableResource, 'appointments'>;
 
 /** Request fields that steer an appointment write and are not stored. */
-export type WriteOptions = Pick<AppointmentUpdate, 'allow_overlap' | 'notify_client' | 'scope'>;
+export type WriteOptions = Pick<
+  AppointmentUpdate,
+  'allow_overlap' | 'notify_client' | 'defer_notice' | 'scope'
+>;
 
 type Fields<Body> = Omit<Body, 'id' | 'expected' | keyof WriteOptions>;
 

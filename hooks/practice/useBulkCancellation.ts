@@ -42,13 +42,20 @@ export function useBulkCancellation(timeOff: TimeOff): BulkCancellation {
     };
   }
 
-  async function cancelAppointment(appointment: Appointment): Promise<void> {
+  /** A client's email is deferred until their last cancellation, so that it lists every date. */
+  async function cancelAppointment(
+    appointment: Appointment,
+    laterAppointments: Appointment[],
+  ): Promise<void> {
     const { isOn } = getNotice(appointment);
+    const hasLaterNotice = laterAppointments.some(
+      (other) => other.client_id === appointment.client_id && getNotice(other).isOn,
+    );
     await updateRecord(
       'appointments',
       appointment,
       { status: 'cancelled' },
-      { notify_client: isOn },
+      { notify_client: isOn, defer_notice: hasLaterNotice },
     );
   }
 
@@ -66,7 +73,9 @@ export function useBulkCancellation(timeOff: TimeOff): BulkCancellation {
     await saveEmailFlags(
       Object.fromEntries(appointments.map((record) => [record.id, getNotice(record).isOn])),
     );
-    await Promise.all(appointments.map(cancelAppointment));
+    await Promise.all(
+      appointments.map((record, index) => cancelAppointment(record, appointments.slice(index + 1))),
+    );
   });
 
   return { getNotice, cancelAll, isReady: clients !== undefined, cancellations };

@@ -22,7 +22,7 @@ import { getFullName } from '@/utils/text';
 type Body = FakeRequest['body'];
 
 const NOT_FOUND = buildErrorResponse(404, 'not_found');
-const REQUEST_OPTIONS = ['expected', 'allow_overlap', 'notify_client', 'scope'];
+const REQUEST_OPTIONS = ['expected', 'allow_overlap', 'notify_client', 'defer_notice', 'scope'];
 
 function omitOptions(body: Body): Body {
   return Object.fromEntries(Object.entries(body).filter(([key]) => !REQUEST_OPTIONS.includes(key)));

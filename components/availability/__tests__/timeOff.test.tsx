@@ -153,3 +153,36 @@ describe('over booked appointments', () => {
     expect(app.server.data.appointments).toEqual([...appointments, startedAppointment]);
   });
 });
+
+describe('over several appointments of one client', () => {
+  const clients = ['own', 'other'].map((name) => buildClient({ email: `${name}@example.com` }));
+  const appointments = [0, 1, 0, 0].map((clientIndex, index) =>
+    buildAppointment({
+      client: clients[clientIndex],
+      starts_at: `2027-01-12T1${index + 2}:00:00Z`,
+    }),
+  );
+
+  async function listDeferralFlags({ server }) {
+    await pressButton('Cancel these and tell the clients');
+    await pressButton('Yes, cancel');
+    return server.requests
+      .filter(({ method }) => method === 'PATCH')
+      .map(({ body }) => body.defer_notice);
+  }
+
+  test('defers the email until their last cancellation', async () => {
+    const app = await openNewTimeOff({ clients, appointments });
+    await pressButton('Save');
+
+    expect(await listDeferralFlags(app)).toEqual([true, false, true, false]);
+  });
+
+  test('does not defer the email for a date whose switch is off', async () => {
+    const app = await openNewTimeOff({ clients, appointments });
+    await pressButton('Save');
+    await pressControl('switch', /own@example.com/);
+
+    expect(await listDeferralFlags(app)).toEqual([true, false, false, false]);
+  });
+});

@@ -22,7 +22,7 @@ from calendula.clients.models import Client
 from calendula.errors import FieldCode, InvalidFieldsError, NotFoundError
 from calendula.events.publishing import publish_data_change
 from calendula.events.schemas import Resource
-from calendula.notifications.appointment_emails import queue_client_email
+from calendula.notifications.appointment_emails import queue_cancellation_email, queue_client_email
 from calendula.notifications.contents import AppointmentChange
 from calendula.practitioners.models import Practitioner
 from calendula.records import get_owned_record
@@ -30,7 +30,7 @@ from calendula.series.following import cancel_following, load_following, move_fo
 from calendula.services.models import Service
 from calendula.updates import apply_changes, get_changed_fields
 
-_OPTIONS = {"allow_overlap", "notify_client", "scope"}
+_OPTIONS = {"allow_overlap", "notify_client", "defer_notice", "scope"}
 _INDEPENDENT_FIELDS = {"notes", "cancel_reason", "price_cents", "reminder_enabled"}
 
 
@@ -69,7 +69,18 @@ async def edit_appointment(
         await reject_overlaps(session, occupying)
     has_new_recipient = context.client.email != previous_client.email
     topic = _get_email_topic(status, changes, has_new_recipient=has_new_recipient)
-    if topic and body.get("notify_client", True):
+    notify_client = body.get("notify_client", True)
+    if notify_client and topic == AppointmentChange.CANCELLED:
+        await queue_cancellation_email(
+            session,
+            practitioner=practitioner,
+            client=context.client,
+            service=context.service,
+            appointments=edited,
+            now=now,
+            is_deferred=body.get("defer_notice", False),
+        )
+    elif notify_client and topic:
         queue_client_email(
             session,
             topic,

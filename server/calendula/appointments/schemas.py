@@ -65,12 +65,15 @@ class AppointmentUpdate(AppointmentFields, total=False):
     `booked_name: null` and a new `client_id` both clear the booked name and phone.
     A cancelled appointment's price is due only with `has_late_fee`, which a new price turns on.
     `scope` applies a move or a cancellation to the later booked occurrences of a series.
+    `defer_notice` holds a cancellation's email for up to a minute, so that the client's next
+    cancellation sends one email for both.
     """
 
     booked_name: None
     expected: AppointmentExpectedFields
     allow_overlap: bool
     notify_client: bool
+    defer_notice: bool
     scope: SeriesScope
 
 

@@ -5,6 +5,7 @@ booking must not reveal the name that is stored for its address.
 """
 
 import re
+from collections.abc import Sequence
 from dataclasses import dataclass
 from datetime import datetime, timedelta
 
@@ -61,15 +62,19 @@ class Wording:
         return DateRow(date[0].upper() + date[1:], time, url)
 
     def list_details(
-        self, content: ClientEmailContent | PractitionerNoticeContent, location: str | None
+        self,
+        occurrences: Sequence[Occurrence],
+        location: str | None,
+        previous_starts_at: datetime | None,
     ) -> list[Detail]:
-        details = [Detail(self.translate("email.service"), content.service_name)]
+        service_names = dict.fromkeys(occurrence.service_name for occurrence in occurrences)
+        details = [Detail(self.translate("email.service"), ", ".join(service_names))]
         if location:
             is_link = _LINK_PATTERN.fullmatch(location)
             link_text = self.translate("email.video_call") if is_link else None
             details.append(Detail(self.translate("email.location"), location, link_text))
-        if content.previous_starts_at:
-            previous_time = self.format_instant(content.previous_starts_at)
+        if previous_starts_at:
+            previous_time = self.format_instant(previous_starts_at)
             details.append(Detail(self.translate("email.previous_time"), previous_time))
         return details
 
@@ -87,7 +92,9 @@ def build_client_view(
     occurrences = content.occurrences
     is_series = len(occurrences) > 1
     is_cancelled = content.topic == AppointmentChange.CANCELLED
-    location = content.service_location or practitioner.address
+    # Only a cancellation, which shows no location, can list several services.
+    service_location = occurrences[0].service_location
+    location = None if is_cancelled else service_location or practitioner.address
     urls = [None if is_cancelled else build_manage_url(public_url, item) for item in occurrences]
     action, notes = _choose_next_step(content, practitioner, wording, public_url, now)
     key = f"{'series' if is_series else 'appointment'}.{content.topic}"
@@ -98,7 +105,7 @@ def build_client_view(
     }
     return EmailView(
         language=content.language,
-        letterhead=_build_letterhead(practitioner, content.service_location),
+        letterhead=_build_letterhead(practitioner, service_location),
         subject=wording.translate(f"{key}.subject", **values),
         title=wording.translate(f"{key}.title"),
         lead=wording.translate(f"{key}.lead", **values),
@@ -107,7 +114,7 @@ def build_client_view(
             for occurrence, url in zip(occurrences, urls, strict=True)
         ],
         timezone=wording.format_timezone(),
-        details=wording.list_details(content, None if is_cancelled else location),
+        details=wording.list_details(occurrences, location, content.previous_starts_at),
         action=action,
         notes=[*notes, wording.translate("email.contact")],
         is_cancelled=is_cancelled,
@@ -115,7 +122,7 @@ def build_client_view(
             build_calendar_event(
                 occurrence,
                 title=translate_calendar_title(content.language, practitioner),
-                location=location,
+                practice_address=practitioner.address,
                 url=url,
                 is_cancelled=is_cancelled,
             )
@@ -155,13 +162,13 @@ def build_notice_view(content: PractitionerNoticeContent, practitioner: Practiti
     event = build_calendar_event(
         occurrence,
         title=wording.translate("calendar.busy"),
-        location=content.service_location or practitioner.address,
+        practice_address=practitioner.address,
         url=None,
         is_cancelled=is_cancelled,
     )
     return EmailView(
         language=practitioner.language,
-        letterhead=_build_letterhead(practitioner, content.service_location),
+        letterhead=_build_letterhead(practitioner, occurrence.service_location),
         subject=wording.translate(
             f"{key}.subject", when=wording.format_instant(occurrence.starts_at)
         ),
@@ -171,7 +178,9 @@ def build_notice_view(content: PractitionerNoticeContent, practitioner: Practiti
         timezone=wording.format_timezone(),
         details=[
             Detail(wording.translate("email.client"), content.client_name),
-            *wording.list_details(content, content.service_location),
+            *wording.list_details(
+                [occurrence], occurrence.service_location, content.previous_starts_at
+            ),
         ],
         notes=[wording.translate("notice.opt_out")],
         is_cancelled=is_cancelled,

@@ -9,6 +9,7 @@ from pydantic import BaseModel, Field, TypeAdapter
 
 from calendula.appointments.models import Appointment
 from calendula.localization.language import Language
+from calendula.services.models import Service
 
 
 class AppointmentChange(StrEnum):
@@ -28,15 +29,19 @@ class Occurrence(BaseModel):
     ends_at: datetime
     sequence: int
     cancel_token: str | None
+    service_name: str
+    service_location: str | None
 
     @classmethod
-    def from_appointment(cls, appointment: Appointment) -> Self:
+    def from_appointment(cls, appointment: Appointment, service: Service) -> Self:
         return cls(
             appointment_id=appointment.id,
             starts_at=appointment.starts_at,
             ends_at=appointment.ends_at,
             sequence=appointment.ics_sequence,
             cancel_token=appointment.cancel_token,
+            service_name=service.name,
+            service_location=service.location,
         )
 
 
@@ -45,8 +50,6 @@ class ClientEmailContent(BaseModel):
     recipient: str
     language: Language
     topic: ClientEmailTopic
-    service_name: str
-    service_location: str | None
     occurrences: list[Occurrence]
     previous_starts_at: datetime | None
 
@@ -55,8 +58,6 @@ class PractitionerNoticeContent(BaseModel):
     type: Literal["practitioner_notice"] = "practitioner_notice"
     change: AppointmentChange
     client_name: str
-    service_name: str
-    service_location: str | None
     occurrence: Occurrence
     previous_starts_at: datetime | None
 

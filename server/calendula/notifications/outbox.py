@@ -1,7 +1,7 @@
 """Adds emails to the caller's transaction, and withdraws those that are not sent yet."""
 
 from collections.abc import Sequence
-from datetime import datetime
+from datetime import datetime, timedelta
 from uuid import UUID, uuid4
 
 from sqlalchemy import ColumnElement, select, update
@@ -11,7 +11,12 @@ from calendula.appointments.models import Appointment
 from calendula.errors import NotFoundError
 from calendula.localization.language import Language
 from calendula.locks import acquire_lock
-from calendula.notifications.contents import EmailContent, PasswordResetContent
+from calendula.notifications.contents import (
+    ClientEmailContent,
+    EmailContent,
+    Occurrence,
+    PasswordResetContent,
+)
 from calendula.notifications.models import EmailKind, EmailStatus, OutboxEmail
 
 
@@ -25,6 +30,7 @@ def queue_email(
     client_id: UUID | None = None,
     appointment_ids: Sequence[UUID] = (),
     email_id: UUID | None = None,
+    delay: timedelta = timedelta(),
 ) -> None:
     """Queue `content`. A failed delivery is shown on each of `appointment_ids`."""
     session.add(
@@ -35,7 +41,7 @@ def queue_email(
             appointment_ids=list(appointment_ids),
             kind=kind,
             content=content.model_dump_json(),
-            next_attempt_at=now,
+            next_attempt_at=now + delay,
             created_at=now,
         )
     )
@@ -84,6 +90,27 @@ async def drop_appointment_emails(session: AsyncSession, appointment_id: UUID) -
         OutboxEmail.appointment_ids == [appointment_id],
         OutboxEmail.kind == EmailKind.APPOINTMENT,
     )
+
+
+async def withdraw_deferred_occurrences(session: AsyncSession, client_id: UUID) -> list[Occurrence]:
+    """Discard the client's notices that were queued with a `delay`, and return what they list."""
+    emails = await session.scalars(
+        select(OutboxEmail)
+        .where(
+            OutboxEmail.client_id == client_id,
+            OutboxEmail.kind == EmailKind.APPOINTMENT,
+            OutboxEmail.status == EmailStatus.QUEUED,
+            OutboxEmail.attempt_count == 0,
+            OutboxEmail.next_attempt_at > OutboxEmail.created_at,
+        )
+        # A locked row is being sent.
+        .with_for_update(skip_locked=True)
+    )
+    occurrences = []
+    for email in emails:
+        occurrences += ClientEmailContent.model_validate_json(email.content or "").occurrences
+        email.status, email.content = EmailStatus.DISCARDED, None
+    return occurrences
 
 
 async def erase_client_emails(session: AsyncSession, client_id: UUID) -> None:
