@@ -9,7 +9,6 @@ import { RowGroup } from '@/components/ui/RowGroup';
 import { Section } from '@/components/ui/Section';
 import { useToday } from '@/hooks/useToday';
 import {
-  DEFAULT_EXPORT_PRESET,
   EXPORT_PRESETS,
   getExportPeriod,
   type ExportPeriod,
@@ -18,19 +17,21 @@ import {
 
 interface ExportPeriodPickerProps {
   period: ExportPeriod;
+  initialPreset: ExportPreset | null;
   error?: string;
   onChange: (period: ExportPeriod) => void;
 }
 
 export function ExportPeriodPicker({
   period: { from, to },
+  initialPreset,
   error,
   onChange,
 }: ExportPeriodPickerProps): ReactElement {
   const { t } = useTranslation();
   const today = useToday();
   // Not derived from the dates: in January, this month and this year are the same period.
-  const [selectedPreset, setSelectedPreset] = useState<ExportPreset | null>(DEFAULT_EXPORT_PRESET);
+  const [selectedPreset, setSelectedPreset] = useState(initialPreset);
 
   function selectPeriod(period: ExportPeriod, preset: ExportPreset | null = null): void {
     setSelectedPreset(preset);

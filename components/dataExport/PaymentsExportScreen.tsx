@@ -12,16 +12,24 @@ import { Text } from '@/components/ui/Text';
 import { useFileExport } from '@/hooks/dataExport/useFileExport';
 import { useToday } from '@/hooks/useToday';
 import { useValidatedForm } from '@/hooks/useValidatedForm';
-import { DEFAULT_EXPORT_PRESET, getExportPeriod, type ExportPeriod } from '@/utils/exportPeriods';
+import { isAgendaDate } from '@/utils/agendaPeriods';
+import { getMonthStart } from '@/utils/dates';
+import { getDefaultExportMonth, getMonthExport, type ExportPeriod } from '@/utils/exportPeriods';
 import { paymentsExportSchema } from '@/utils/exportSchemas';
 
-export function PaymentsExportScreen(): ReactElement {
+/** `month` is a date in the month to preselect. */
+export function PaymentsExportScreen({ month }: { month: string }): ReactElement {
   const { t } = useTranslation();
   const today = useToday();
+  const isMonthValid = isAgendaDate(month) && month <= today;
+  const { period, preset } = getMonthExport(
+    isMonthValid ? getMonthStart(month) : getDefaultExportMonth(today),
+    today,
+  );
   const exportFile = useFileExport();
   const form = useValidatedForm<ExportPeriod & { include_names: boolean }>({
     schema: paymentsExportSchema,
-    defaultValues: { ...getExportPeriod(DEFAULT_EXPORT_PRESET, today), include_names: false },
+    defaultValues: { ...period, include_names: false },
     onSubmit: (params) => exportFile({ url: '/exports/payments', params }),
   });
   const { control } = form;
@@ -36,6 +44,7 @@ export function PaymentsExportScreen(): ReactElement {
       <Text color="muted">{t('dataExport.payments.intro')}</Text>
       <ExportPeriodPicker
         period={{ from: fromField.value, to: toField.value }}
+        initialPreset={preset}
         error={fieldState.error?.message}
         onChange={({ from, to }) => {
           fromField.onChange(from);

@@ -1,5 +1,7 @@
+import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { METHOD_ICONS } from '@/components/payments/methodIcons';
 import { Button } from '@/components/ui/Button';
@@ -26,6 +28,12 @@ export function MonthTotalsSheet({
   const { t } = useTranslation();
   const { formatDate, formatMoney } = usePracticeFormatter();
   const hasPayments = total.methods.length > 0;
+
+  function openExport(): void {
+    onClose();
+    router.navigate(`/export-payments?month=${total.month}`);
+  }
+
   return (
     <Sheet
       title={capitalize(formatDate(total.month, 'monthWithYear'))}
@@ -54,7 +62,10 @@ export function MonthTotalsSheet({
           })}
         </RowGroup>
       )}
-      <Button variant="plain" label={t('common.close')} onPress={onClose} />
+      <View className="gap-2">
+        {hasPayments && <Button label={t('payments.tab.exportMonth')} onPress={openExport} />}
+        <Button variant="plain" label={t('common.close')} onPress={onClose} />
+      </View>
     </Sheet>
   );
 }

@@ -20,6 +20,7 @@ import { TAB_BAR_OVERLAP } from '@/constants/navigation';
 import { usePayments, usePaymentSummary } from '@/hooks/payments/usePayments';
 import { usePracticeFormatter } from '@/hooks/usePracticeFormatter';
 import { useToday } from '@/hooks/useToday';
+import { getDefaultExportMonth } from '@/utils/exportPeriods';
 import { groupPaymentsByDate } from '@/utils/payments';
 import { capitalize } from '@/utils/text';
 
@@ -41,6 +42,7 @@ export function PaymentsScreen(): ReactElement {
   useFocusEffect(useCallback(() => void refetchSummary(), [refetchSummary]));
   const refetchAll = (): Promise<unknown> => Promise.all([refetchSummary(), listQuery.refetch()]);
 
+  const exportMonth = getDefaultExportMonth(today, summaryQuery.data?.currencies);
   const header = (
     <TitleHeader
       title={t('common.tabs.payments')}
@@ -51,7 +53,7 @@ export function PaymentsScreen(): ReactElement {
           <IconButton
             icon="download"
             label={t('payments.tab.export')}
-            onPress={() => router.navigate('/export-payments')}
+            onPress={() => router.navigate(`/export-payments?month=${exportMonth}`)}
           />
         </>
       }

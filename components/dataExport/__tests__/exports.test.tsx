@@ -54,6 +54,16 @@ describe('payments', () => {
     });
   });
 
+  test.each([
+    ['2026-02-01', '2026-02-01', '2026-02-28'],
+    ['2027-01-01', '2027-01-01', '2027-01-12'],
+    ['2027-06-01', '2026-12-01', '2026-12-31'],
+    ['soon', '2026-12-01', '2026-12-31'],
+  ])('opened with the month %s, cover %s to %s', async (month, from, to) => {
+    const app = await renderExport(`/export-payments?month=${month}`);
+    expect(await exportPayments(app)).toMatchObject({ from, to });
+  });
+
   test('reach the share sheet byte for byte', async () => {
     const app = await renderExport('/export-payments');
     await pressButton('Export');

@@ -44,6 +44,35 @@ test('a month of the chart opens its totals by method', async () => {
   expect(screen.getByText('2 payments')).toBeOnTheScreen();
 });
 
+test('a month of the chart is exported with its own dates', async () => {
+  const months = [{ month: '2026-10-01', total_cents: 9000, methods: [CHEQUES] }];
+  await renderTab({ currencies: [buildSummary({ months })] });
+  await pressButton('October 2026, €90.00');
+  await pressButton('Export this month');
+
+  expect(screen.getByRole('button', { name: /First day/ })).toHaveTextContent(/, 1 Oct 2026/);
+  expect(screen.getByRole('button', { name: /Last day/ })).toHaveTextContent(/, 31 Oct 2026/);
+  expect(screen.queryByRole('radio', { checked: true })).toBeNull();
+});
+
+test.each([
+  [9000, 6000, 'Last month'],
+  [0, 6000, 'This month'],
+  [0, 0, 'Last month'],
+])(
+  'with totals of %i last month and %i this month, the export opens on %s',
+  async (lastCents, thisCents, expected) => {
+    const months = [
+      { month: '2026-12-01', total_cents: lastCents, methods: [] },
+      { month: '2027-01-01', total_cents: thisCents, methods: [] },
+    ];
+    await renderTab({ currencies: [buildSummary({ months })] });
+    await pressButton('Export payments');
+
+    expect(screen.getByRole('radio', { name: expected })).toBeChecked();
+  },
+);
+
 test('amounts in different currencies are not added together', async () => {
   const unpaid = { unpaid_count: 1, unpaid_cents: 6000 };
   await renderTab({
