@@ -1,8 +1,13 @@
+import { useCallback, useSyncExternalStore } from 'react';
+
 import { usePractitioner } from '@/hooks/data/usePractitioner';
-import { useNow } from '@/hooks/useNow';
+import { subscribeToClock } from '@/hooks/useNow';
+import { getNow } from '@/services/clock';
 import { toLocalDate, type LocalDate } from '@/utils/dates';
 
-/** Today in the signed-in practitioner's timezone. */
+/** Today in the signed-in practitioner's timezone. Causes a render only when the date changes. */
 export function useToday(): LocalDate {
-  return toLocalDate(useNow(), usePractitioner().timezone);
+  const { timezone } = usePractitioner();
+  const getToday = useCallback(() => toLocalDate(getNow(), timezone), [timezone]);
+  return useSyncExternalStore(subscribeToClock, getToday);
 }

@@ -11,9 +11,13 @@ export interface DataResult<T> {
   refetch: () => Promise<unknown>;
 }
 
+/**
+ * Reads `query.error` only without `data`. Reading a property of a query subscribes to it, and each
+ * failed background refetch would then render every component that shows the cached data.
+ */
 export function createDataResult<T>(
   data: T | undefined,
-  { error, refetch }: Omit<DataResult<unknown>, 'data'>,
+  query: Omit<DataResult<unknown>, 'data'>,
 ): DataResult<T> {
-  return { data, error: data === undefined ? error : null, refetch };
+  return { data, error: data === undefined ? query.error : null, refetch: query.refetch };
 }

@@ -37,7 +37,8 @@ export function useAgendaRange(
   );
 
   return createDataResult(useFilteredAppointments(appointments, range), {
-    error: months.find((month) => month.error && !month.data)?.error ?? null,
+    // `data` is read first, for the reason given at `createDataResult`.
+    error: months.find((month) => !month.data && month.error)?.error ?? null,
     refetch: () => Promise.all(months.map((month) => month.refetch())),
   });
 }
