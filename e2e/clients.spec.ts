@@ -98,3 +98,19 @@ test('a deleted client leaves the list, and their payment stays without a name',
   await expect(page.getByRole('button', { name: /Deleted client/ })).toContainText('€60.00');
   await expect(page.getByText('Marie Dubois')).toHaveCount(0);
 });
+
+test('a list hidden by a client page does not mount all its rows', async ({ page, practice }) => {
+  const lines = Array.from(
+    { length: 500 },
+    (_, index) => `Marie,${'ABCDEFGHIJKLMNOPQRST'[index % 20]} ${index}`,
+  );
+  await practice.api.post('/clients/import', ['First name,Last name', ...lines].join('\n'));
+  await openSignedIn(page, practice, '/clients');
+  const firstRow = page.getByRole('button', { name: /Marie A 0/ });
+
+  await firstRow.click();
+  await page.getByRole('button', { name: 'Back' }).click();
+
+  await expect(firstRow).toBeVisible();
+  expect(await page.getByText(/^Marie \w \d+$/).count()).toBeLessThan(40);
+});

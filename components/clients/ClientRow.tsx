@@ -1,12 +1,11 @@
-import { memo, type ReactElement, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
+import type { ReactElement, ReactNode } from 'react';
 
 import { DueBadge } from '@/components/clients/DueBadge';
 import { Avatar } from '@/components/ui/Avatar';
 import { Row } from '@/components/ui/Row';
-import { useVisitSummary } from '@/hooks/clients/useVisitSummary';
+import { useClientSubtitle } from '@/hooks/clients/useClientSubtitle';
 import type { Client } from '@/types/models';
-import { getFullName, joinDetails } from '@/utils/text';
+import { getFullName } from '@/utils/text';
 
 interface ClientRowProps {
   client: Client;
@@ -15,23 +14,28 @@ interface ClientRowProps {
   trailing?: ReactNode;
 }
 
-export const ClientRow = memo(function ClientRow({
+export function ClientRow(props: ClientRowProps): ReactElement {
+  const getSubtitle = useClientSubtitle();
+  return <ClientRowView {...props} subtitle={getSubtitle(props.client)} />;
+}
+
+/** For a long list, which calls `useClientSubtitle` once for all its rows. */
+export function ClientRowView({
   client,
+  subtitle,
   onPress,
   trailing,
-}: ClientRowProps): ReactElement {
-  const { t } = useTranslation();
-  const visitSummary = useVisitSummary(client);
+}: ClientRowProps & { subtitle: string }): ReactElement {
   const name = getFullName(client);
   return (
     <Row
       leading={<Avatar name={name} />}
       title={name}
-      subtitle={joinDetails(client.archived && t('clients.archivedMark'), visitSummary)}
+      subtitle={subtitle}
       trailing={
         trailing ?? (client.due_cents > 0 ? <DueBadge dueCents={client.due_cents} /> : null)
       }
       onPress={() => onPress(client)}
     />
   );
-});
+}

@@ -24,9 +24,9 @@ export function ClientsEmptyState({
   );
 
   if (searchText !== '') {
-    // The wrapper keeps it at the top, above the keyboard.
+    // Shown in the list, which has no gutter, and at its top, above the keyboard.
     return (
-      <View>
+      <View className="px-5">
         <StatusMessage
           icon="search"
           title={t('clients.list.noMatchTitle')}

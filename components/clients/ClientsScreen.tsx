@@ -1,12 +1,10 @@
-import { router } from 'expo-router';
 import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { ClientList } from '@/components/clients/ClientList';
+import { ClientsActions } from '@/components/clients/ClientsActions';
 import { ClientsEmptyState } from '@/components/clients/ClientsEmptyState';
-import { ClientsMenuButton } from '@/components/clients/ClientsMenuButton';
-import { IconButton } from '@/components/ui/IconButton';
 import { QueryContent } from '@/components/ui/QueryContent';
 import { Screen } from '@/components/ui/Screen';
 import { SearchField } from '@/components/ui/SearchField';
@@ -21,11 +19,15 @@ export function ClientsScreen(): ReactElement {
   const [typedText, setTypedText] = useState('');
   // Not deferred: FlashList stores its props while rendering, so an interrupted render breaks it.
   const searchText = typedText.trim();
-  const { data: allClients = [] } = useClients();
+  const { data: allClients } = useClients();
   const query = useClientSearch(searchText);
   const { data: matches } = query;
   const isSearching = searchText !== '';
-  const archivedCount = allClients.filter(({ archived }) => archived).length;
+  const hasClients = Boolean(allClients?.length);
+  const archivedCount = useMemo(
+    () => allClients?.filter(({ archived }) => archived).length ?? 0,
+    [allClients],
+  );
 
   const sections = useMemo(() => {
     if (!matches) return [];
@@ -40,7 +42,7 @@ export function ClientsScreen(): ReactElement {
 
   function describeCount(): string {
     if (isSearching) return t('clients.list.matchCount', { count: shownCount });
-    if (allClients.length === 0) return t('clients.list.none');
+    if (!hasClients) return t('clients.list.none');
     return t('clients.list.count', { count: shownCount });
   }
 
@@ -49,18 +51,9 @@ export function ClientsScreen(): ReactElement {
       <TitleHeader
         title={t('common.tabs.clients')}
         subtitle={matches && describeCount()}
-        actions={
-          <>
-            {allClients.length > 0 && <ClientsMenuButton archivedCount={archivedCount} />}
-            <IconButton
-              icon="plus"
-              label={t('clients.form.newTitle')}
-              onPress={() => router.push('/new-client')}
-            />
-          </>
-        }
+        actions={<ClientsActions hasClients={hasClients} archivedCount={archivedCount} />}
       />
-      {(allClients.length > 0 || typedText !== '') && (
+      {(hasClients || typedText !== '') && (
         <View className="px-5 pb-2 pt-1">
           <SearchField
             placeholder={t('clients.list.search')}
@@ -72,14 +65,26 @@ export function ClientsScreen(): ReactElement {
     </>
   );
 
+  const emptyState =
+    shownCount === 0 ? (
+      <ClientsEmptyState searchText={searchText} hasArchivedClients={archivedCount > 0} />
+    ) : undefined;
+  // A search without a match keeps the list mounted, since mounting it takes several layout passes.
+  const hasList = matches !== undefined && (isSearching || shownCount > 0);
+
   return (
-    <Screen header={header} isScrollable={shownCount === 0} onRefresh={query.refetch}>
+    <Screen header={header} isScrollable={!hasList} onRefresh={query.refetch}>
       <QueryContent query={query} skeleton={<RowsSkeleton rowCount={7} />}>
         {() =>
-          shownCount > 0 ? (
-            <ClientList sections={sections} searchText={searchText} onRefresh={query.refetch} />
+          hasList ? (
+            <ClientList
+              sections={sections}
+              searchText={searchText}
+              emptyState={emptyState}
+              onRefresh={query.refetch}
+            />
           ) : (
-            <ClientsEmptyState searchText={searchText} hasArchivedClients={archivedCount > 0} />
+            emptyState
           )
         }
       </QueryContent>

@@ -3,6 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { buildClient } from '@/test/factories';
 import { pressButton, typeText } from '@/test/interactions';
 import { renderPage } from '@/test/renderApp';
+import * as textUtils from '@/utils/text';
 
 const SEARCH_LABEL = 'Name, phone or email';
 const hugo = buildClient({
@@ -67,6 +68,27 @@ test('a search without a match starts a new client with that name', async () => 
   await pressButton('Add a client');
   expect(screen.getByLabelText('First name')).toHaveDisplayValue('Idris');
   expect(screen.getByLabelText('Last name')).toHaveDisplayValue('Benali');
+});
+
+test('the clients return when a search without a match is cleared', async () => {
+  await renderList();
+  await typeText(SEARCH_LABEL, 'Idris');
+  await typeText(SEARCH_LABEL, '');
+  expect(screen.getByText('Hugo Bernard')).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Add a client' })).toBeNull();
+});
+
+test('a keystroke does not render the rows that stay among the matches', async () => {
+  const lastNames = ['Marais', 'Marchand', 'Marcy', 'Mathieu'];
+  await renderList(lastNames.map((last_name) => buildClient({ first_name: 'Léa', last_name })));
+  await typeText(SEARCH_LABEL, 'ma');
+  // Each render of a row computes the initials of its avatar.
+  const getInitials = jest.spyOn(textUtils, 'getInitials');
+
+  await typeText(SEARCH_LABEL, 'mar');
+
+  // This row becomes the last one, with rounded corners.
+  expect(getInitials.mock.calls).toEqual([['Léa Marcy']]);
 });
 
 test('the menu leads to the archived clients', async () => {
