@@ -3,11 +3,24 @@ import type { Page, Route } from '@playwright/test';
 import { fontSizes } from '@/constants/tokens';
 
 import { API_URL } from '../support/addresses';
-import { getDateFromToday, getNextWeekDate, toInstant } from '../support/dates';
+import { getDateFromToday, getNextWeekDate } from '../support/dates';
 import { test } from '../support/fixtures';
 import { createUniqueEmail, PASSWORD } from '../support/practice';
-import { captureScreens, LARGE_PHONE, waitForText } from './capture';
-import { createLongContentPractice, fetchRecordIds, openApp, signInToDemo } from './practices';
+import { captureScreens, LARGE_PHONE, PHONE, SMALL_PHONE, waitForText } from './capture';
+import {
+  listFormStates,
+  listSignedInForms,
+  REJECTED_WRITE_SCREENS,
+  SIGNED_OUT_FORMS,
+} from './forms';
+import {
+  createLongContentPractice,
+  createOverlaps,
+  createScheduleExceptions,
+  fetchRecordIds,
+  openApp,
+  signInToDemo,
+} from './practices';
 import {
   LIST_SCREENS,
   listAccountScreens,
@@ -18,6 +31,7 @@ import {
   listSecondaryScreens,
   SETTINGS_SCREENS,
 } from './screens';
+import { listSheets } from './sheets';
 
 const DOUBLE_TEXT_CSS = Object.entries(fontSizes)
   .map(
@@ -116,18 +130,57 @@ test('card payment', async ({ page }) => {
 
 test('secondary screens', async ({ page }) => {
   const practice = await createLongContentPractice();
-  const date = getNextWeekDate(1);
-  const { data: timeOff } = await practice.api.post('/time-off', {
-    starts_at: toInstant(date, '09:00'),
-    ends_at: toInstant(date, '18:00'),
-  });
-  const { data: extraHours } = await practice.api.post('/extra-hours', {
-    date,
-    start_time: '19:00',
-    end_time: '21:00',
-  });
+  const ids = await createScheduleExceptions(practice);
   await openApp(page, practice);
-  await captureScreens(page, 'secondary', listSecondaryScreens(timeOff.id, extraHours.id));
+  await captureScreens(page, 'secondary', listSecondaryScreens(ids));
+});
+
+test('overlaps', async ({ page, practice }) => {
+  await createOverlaps(practice);
+  await openApp(page, practice);
+  await captureScreens(page, 'overlaps', listCalendarScreens(getNextWeekDate(1)));
+});
+
+test('sheets', async ({ page }) => {
+  const practice = await createLongContentPractice();
+  const ids = {
+    ...(await fetchRecordIds(practice)),
+    ...(await createScheduleExceptions(practice)),
+  };
+  await openApp(page, practice);
+  await captureScreens(page, 'sheets', listSheets(ids), [
+    PHONE,
+    { ...SMALL_PHONE, isExpanded: false },
+  ]);
+});
+
+test('signed-out forms', async ({ page }) => {
+  await captureScreens(page, 'forms', listFormStates(SIGNED_OUT_FORMS));
+});
+
+test('signed-in forms', async ({ page }) => {
+  const practice = await createLongContentPractice();
+  const ids = await fetchRecordIds(practice);
+  await practice.api.post(`/payments/${ids.payment}/receipt`);
+  await openApp(page, practice);
+  await captureScreens(page, 'forms', {
+    ...listFormStates(listSignedInForms(ids)),
+    ...REJECTED_WRITE_SCREENS,
+  });
+});
+
+test('German', async ({ page }) => {
+  const practice = await createLongContentPractice();
+  const ids = await fetchRecordIds(practice);
+  await practice.api.patch('/practitioner', { language: 'de' });
+  await openApp(page, practice);
+  const screens = {
+    ...LIST_SCREENS,
+    ...SETTINGS_SCREENS,
+    ...listDetailScreens(ids),
+    ...listEditorScreens(ids),
+  };
+  await captureScreens(page, 'german', screens, [SMALL_PHONE]);
 });
 
 test('large phone and text', async ({ page }) => {

@@ -20,12 +20,19 @@ export const DESKTOP: Viewport = { width: 1280, height: 800 };
 /** A path to navigate to, or an action on the page as the previous step left it. */
 export type Step = string | ((page: Page) => Promise<unknown>);
 
+export type Screens = Record<string, Step | Step[]>;
+
 /** Navigates inside the loaded app, which is much faster than `page.goto`. */
 export async function navigateTo(page: Page, path: string) {
   await page.evaluate((url) => {
     history.pushState(null, '', url);
     dispatchEvent(new PopStateEvent('popstate'));
   }, path);
+}
+
+/** Reloads the app, which drops the open sheet or the edited form of the previous screen. */
+export function loadPath(path: string) {
+  return (page: Page) => page.goto(path);
 }
 
 /** The last match belongs to the topmost sheet or screen. */
@@ -39,6 +46,20 @@ export function waitForText(text: string | RegExp) {
 
 export function fillField(label: string, value: string) {
   return (page: Page) => page.getByLabel(label, { exact: true }).last().fill(value);
+}
+
+export function chooseImportFile(csv: string) {
+  return async (page: Page) => {
+    const [fileChooser] = await Promise.all([
+      page.waitForEvent('filechooser'),
+      clickLast('Choose a file')(page),
+    ]);
+    await fileChooser.setFiles({
+      name: 'clients.csv',
+      mimeType: 'text/csv',
+      buffer: Buffer.from(csv),
+    });
+  };
 }
 
 function measureOverflow(page: Page) {
@@ -83,7 +104,7 @@ async function runSteps(page: Page, steps: Step[]) {
 export async function captureScreens(
   page: Page,
   group: string,
-  screens: Record<string, Step | Step[]>,
+  screens: Screens,
   viewports?: Viewport[],
 ) {
   for (const [name, steps] of Object.entries(screens)) {

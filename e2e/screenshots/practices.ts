@@ -1,7 +1,13 @@
 import type { Page } from '@playwright/test';
 
 import { getDateFromToday, getNextWeekDate, toInstant } from '../support/dates';
-import { createPractice, createUniqueEmail, signIn, type Account } from '../support/practice';
+import {
+  createPractice,
+  createUniqueEmail,
+  signIn,
+  type Account,
+  type Practice,
+} from '../support/practice';
 import { openSignedIn } from '../support/preview';
 
 const LONG_NAME = { first_name: 'Marie-Alexandrine', last_name: 'de la Rochefoucauld-Li' };
@@ -14,7 +20,7 @@ export function signInToDemo() {
 
 export async function openApp(page: Page, account: Pick<Account, 'tokens'>) {
   await openSignedIn(page, account, '/practice');
-  await page.getByRole('button', { name: 'New appointment' }).waitFor({ timeout: 60_000 });
+  await page.getByRole('tab', { selected: true }).waitFor({ timeout: 60_000 });
 }
 
 /** The ids that the routes of an account with payments and a series need. */
@@ -87,4 +93,40 @@ export async function createLongContentPractice() {
   });
   await practice.bookOnline({ ...LONG_NAME, starts_at: toInstant(getNextWeekDate(1), '13:30') });
   return practice;
+}
+
+/** Time off over the appointments of `createLongContentPractice`, and extra hours after it. */
+export async function createScheduleExceptions({ api }: Pick<Account, 'api'>) {
+  const date = getNextWeekDate(1);
+  const { data: timeOff } = await api.post('/time-off', {
+    starts_at: toInstant(date, '09:00'),
+    ends_at: toInstant(date, '18:00'),
+  });
+  const { data: extraHours } = await api.post('/extra-hours', {
+    date,
+    start_time: '19:00',
+    end_time: '21:00',
+  });
+  return { timeOff: timeOff.id, extraHours: extraHours.id };
+}
+
+export type ScheduleExceptionIds = Awaited<ReturnType<typeof createScheduleExceptions>>;
+
+/** Groups of two and three overlapping appointments, on the first days of next week. */
+export async function createOverlaps(practice: Practice) {
+  const startTimesByWeekday = [
+    ['09:00', '09:00', '11:00', '11:30'],
+    ['09:00', '09:00', '09:00', '11:00', '11:15', '11:45'],
+  ];
+  const firstNames = ['Camille', 'Hugo', 'Inès', 'Maya', 'William', 'Léa'];
+  for (const [weekday, startTimes] of startTimesByWeekday.entries()) {
+    for (const [index, startTime] of startTimes.entries()) {
+      const client = await practice.createClient({ first_name: firstNames[index] });
+      await practice.createAppointment({
+        client_id: client.id,
+        starts_at: toInstant(getNextWeekDate(weekday), startTime),
+        allow_overlap: true,
+      });
+    }
+  }
 }

@@ -1,24 +1,15 @@
-import type { Page } from '@playwright/test';
-
 import { selectView } from '../support/agenda';
-import { clickLast, fillField, waitForText, type Step } from './capture';
-import type { RecordIds } from './practices';
-
-type Screens = Record<string, Step | Step[]>;
+import {
+  chooseImportFile,
+  clickLast,
+  fillField,
+  loadPath,
+  waitForText,
+  type Screens,
+} from './capture';
+import type { RecordIds, ScheduleExceptionIds } from './practices';
 
 const IMPORT_CSV = 'First name,Last name,Phone\nZoé,Lefèvre,0639980011\nHugo,Bernard,12\n';
-
-async function chooseImportFile(page: Page) {
-  const [fileChooser] = await Promise.all([
-    page.waitForEvent('filechooser'),
-    clickLast('Choose a file')(page),
-  ]);
-  await fileChooser.setFiles({
-    name: 'clients.csv',
-    mimeType: 'text/csv',
-    buffer: Buffer.from(IMPORT_CSV),
-  });
-}
 
 /** Screens that have a loading, an empty and an error state. */
 export const LIST_SCREENS: Screens = {
@@ -94,14 +85,19 @@ export function listCardPaymentScreens(ids: RecordIds): Screens {
   };
 }
 
-/** For a practice with time off over its appointments, and extra hours. */
-export function listSecondaryScreens(timeOffId: string, extraHoursId: string): Screens {
+export function listSecondaryScreens(ids: ScheduleExceptionIds): Screens {
   return {
-    'edit-time-off': `/edit-time-off/${timeOffId}`,
-    'time-off-appointments': `/time-off/${timeOffId}/appointments`,
-    'edit-extra-hours': `/edit-extra-hours/${extraHoursId}`,
-    'import-preview': ['/import-clients', chooseImportFile, waitForText('Add 2 clients')],
-    'time-zone': ['/settings', clickLast(/^Time zone/)],
+    'edit-time-off': `/edit-time-off/${ids.timeOff}`,
+    'time-off-appointments': `/time-off/${ids.timeOff}/appointments`,
+    'edit-extra-hours': `/edit-extra-hours/${ids.extraHours}`,
+    'import-preview': [
+      '/import-clients',
+      chooseImportFile(IMPORT_CSV),
+      waitForText('Add 2 clients'),
+    ],
+    'import-columns': clickLast(/^Columns/),
+    'import-column-sheet': clickLast(/^Phone/),
+    'time-zone': [loadPath('/settings'), clickLast(/^Time zone/)],
     lock: [
       (page) => page.addInitScript(() => localStorage.removeItem('secure.last-activity')),
       (page) => page.reload(),
@@ -114,7 +110,6 @@ export function listSecondaryScreens(timeOffId: string, extraHoursId: string): S
 export function listAccountScreens(email: string, password: string): Screens {
   return {
     'sign-in': waitForText('Forgot your password?'),
-    'sign-in-invalid': clickLast('Sign in'),
     'forgot-password': clickLast('Forgot your password?'),
     'sign-up': '/sign-up',
     'onboarding-profile': [
@@ -123,11 +118,13 @@ export function listAccountScreens(email: string, password: string): Screens {
       clickLast('Create account'),
       waitForText('Your name'),
     ],
+    'onboarding-profile-invalid': clickLast('Continue'),
     'onboarding-services': [
       fillField('Your name', 'Claire Fontaine'),
       clickLast('Osteopath', 'radio'),
       clickLast('Continue'),
     ],
     'onboarding-hours': clickLast('Continue'),
+    'onboarding-sign-out': [loadPath('/onboarding'), clickLast('Sign out')],
   };
 }
