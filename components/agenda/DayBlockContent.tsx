@@ -12,7 +12,8 @@ import { joinDetails } from '@/utils/text';
 
 const TWO_LINE_HEIGHT = 36;
 const PADDED_HEIGHT = 52;
-const INLINE_TIME_MIN_WIDTH = 120;
+const WRAPPED_NAME_HEIGHT = 72;
+const FULL_NAME_MIN_WIDTH = 120;
 const BADGE_MIN_WIDTH = 220;
 const LARGE_TEXT_MIN_WIDTH = 280;
 
@@ -22,9 +23,17 @@ export function DayBlockContent({ appointment, details, size }: BlockFaceProps):
   const { starts_at, ends_at, status, payment_state } = appointment;
   const hasTwoLines = size.height >= TWO_LINE_HEIGHT;
   const isPadded = size.height >= PADDED_HEIGHT;
+  const isNarrow = size.width < FULL_NAME_MIN_WIDTH;
   const isWide = size.width >= BADGE_MIN_WIDTH;
   const isSpacious = isPadded && size.width >= LARGE_TEXT_MIN_WIDTH;
   const isNoShow = status === 'no_show';
+  const canWrapName = !isNarrow && size.height >= WRAPPED_NAME_HEIGHT;
+  const summary = isNarrow
+    ? formatter.formatTime(starts_at)
+    : joinDetails(
+        formatter.formatTimeRange(starts_at, ends_at),
+        isNoShow ? t('agenda.mark.no_show') : details.serviceName,
+      );
 
   return (
     <View
@@ -34,17 +43,18 @@ export function DayBlockContent({ appointment, details, size }: BlockFaceProps):
         <GridText
           variant={isSpacious ? 'body' : 'secondary'}
           weight="semibold"
+          numberOfLines={canWrapName ? 2 : 1}
           color={isNoShow ? 'muted' : 'foreground'}
           className={`shrink ${isNoShow ? 'line-through' : ''}`}
         >
-          {appointment.client_name}
+          {isNarrow ? appointment.client_name.split(' ')[0] : appointment.client_name}
         </GridText>
         <BlockMarks
           marks={isWide ? details.marks : details.marks.slice(0, 1)}
           color={details.color}
           size={13}
         />
-        {!hasTwoLines && size.width >= INLINE_TIME_MIN_WIDTH && (
+        {!hasTwoLines && !isNarrow && (
           <GridText color="muted" className="shrink-0">
             {formatter.formatTime(starts_at)}
           </GridText>
@@ -59,10 +69,7 @@ export function DayBlockContent({ appointment, details, size }: BlockFaceProps):
       </View>
       {hasTwoLines && (
         <GridText variant={isSpacious ? 'secondary' : 'caption'} color="muted">
-          {joinDetails(
-            formatter.formatTimeRange(starts_at, ends_at),
-            isNoShow ? t('agenda.mark.no_show') : details.serviceName,
-          )}
+          {summary}
         </GridText>
       )}
     </View>

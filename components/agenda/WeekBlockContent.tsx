@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { View, type ViewStyle } from 'react-native';
 
 import type { BlockFaceProps } from '@/components/agenda/BlockFace';
 import { BlockMarks } from '@/components/agenda/BlockMarks';
@@ -11,13 +11,29 @@ import { removeDayPeriod } from '@/utils/agendaLabels';
 
 const TWO_LINE_HEIGHT = 24;
 const THREE_LINE_HEIGHT = 38;
+const HORIZONTAL_NAME_MIN_WIDTH = 25;
 const TIME_MIN_WIDTH = 33;
 const TIME_AND_SYMBOL_MIN_WIDTH = 42;
 /** Wider than any column, so that the block cuts the text and no letter is lost to an ellipsis. */
 const UNTRUNCATED_STYLE = { width: 200, maxWidth: 200 };
 
+/** The room that a vertical name leaves for the color bar above it and the payment symbol below. */
+const VERTICAL_NAME_INSETS = { top: 5, bottom: 11 };
+
+/** A box that runs down the block once it is rotated about its center. */
+function getVerticalNameStyle(width: number, height: number): ViewStyle {
+  const length = height - VERTICAL_NAME_INSETS.top - VERTICAL_NAME_INSETS.bottom;
+  return {
+    width: length,
+    height: width,
+    top: VERTICAL_NAME_INSETS.top + (length - width) / 2,
+    left: (width - length) / 2,
+    transform: [{ rotate: '90deg' }],
+  };
+}
+
 export function WeekBlockContent({ appointment, details, size }: BlockFaceProps): ReactElement {
-  const { formatter } = useGridContext();
+  const { formatter, fontScale } = useGridContext();
   const isNoShow = appointment.status === 'no_show';
   const hasTwoLines = size.height >= TWO_LINE_HEIGHT;
   const hasThreeLines = size.height >= THREE_LINE_HEIGHT;
@@ -40,6 +56,20 @@ export function WeekBlockContent({ appointment, details, size }: BlockFaceProps)
     return (
       <View className="flex-1 flex-row items-center gap-px pl-1 pr-0.5">
         <View className="flex-1 overflow-hidden">{name}</View>
+        {symbol}
+      </View>
+    );
+  }
+
+  if (hasThreeLines && size.width < HORIZONTAL_NAME_MIN_WIDTH) {
+    return (
+      <View className="flex-1 items-center justify-end pb-0.5">
+        <View
+          className="absolute justify-center overflow-hidden"
+          style={getVerticalNameStyle(size.width * fontScale, size.height * fontScale)}
+        >
+          {name}
+        </View>
         {symbol}
       </View>
     );

@@ -66,6 +66,13 @@ test('a cancelled appointment leaves the grid and the count', async () => {
   expect(screen.getByText('Tuesday 12 · Nothing booked')).toBeOnTheScreen();
 });
 
+test('a block in a third of the day shows only the first name and the start time', async () => {
+  const appointments = [buildAppointment(), buildAppointment(), buildAppointment()];
+  await renderAgenda({ appointments });
+
+  expect(getBlock(appointments[0])).toHaveTextContent('Camille14:00');
+});
+
 test('overlapping blocks sit side by side', async () => {
   const first = buildAppointment();
   const second = buildAppointment({ starts_at: '2027-01-12T13:30:00Z' });
