@@ -5,6 +5,7 @@ import { Pressable } from 'react-native';
 
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
+import { MAX_HEADER_FONT_SCALE } from '@/constants/navigation';
 import { useUnseenAppointments } from '@/hooks/data/useAppointments';
 
 /** The count of unseen online changes. Absent while there is none. */
@@ -21,7 +22,7 @@ export function ActivityButton(): ReactElement | null {
       className="min-h-10 flex-row items-center gap-1 rounded-full bg-primary px-3 active:opacity-70"
     >
       <Icon name="bell" size={16} />
-      <Text variant="secondary" weight="bold">
+      <Text variant="secondary" weight="bold" maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}>
         {count}
       </Text>
     </Pressable>

@@ -7,6 +7,7 @@ import { DateTimeTrigger } from '@/components/ui/DateTimeTrigger';
 import { Icon } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
+import { MAX_HEADER_FONT_SCALE } from '@/constants/navigation';
 import type { AgendaPeriod } from '@/hooks/agenda/useAgendaPeriod';
 import { useShareBookingLink } from '@/hooks/agenda/useShareBookingLink';
 import { usePracticeFormatter } from '@/hooks/usePracticeFormatter';
@@ -60,7 +61,13 @@ export function AgendaHeader({ view, period }: AgendaHeaderProps): ReactElement 
             className="flex-1 active:opacity-60"
           >
             <View className="flex-row items-center gap-1">
-              <Text variant="title" numberOfLines={1} adjustsFontSizeToFit className="shrink">
+              <Text
+                variant="title"
+                maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+                numberOfLines={1}
+                adjustsFontSizeToFit
+                className="shrink"
+              >
                 {title}
               </Text>
               <Icon name="chevron-down" size={20} />
@@ -68,7 +75,8 @@ export function AgendaHeader({ view, period }: AgendaHeaderProps): ReactElement 
             <Text
               variant="secondary"
               color="muted"
-              numberOfLines={Math.ceil(fontScale)}
+              numberOfLines={1}
+              maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
               adjustsFontSizeToFit
             >
               {subtitle}

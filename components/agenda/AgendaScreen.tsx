@@ -9,6 +9,7 @@ import { TimeGridView } from '@/components/agenda/TimeGridView';
 import { SeriesExtensionNotice } from '@/components/series/SeriesExtensionNotice';
 import { Screen } from '@/components/ui/Screen';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
+import { MAX_HEADER_FONT_SCALE } from '@/constants/navigation';
 import { useAgendaPeriod } from '@/hooks/agenda/useAgendaPeriod';
 import { useDateParameter } from '@/hooks/agenda/useDateParameter';
 import { resetAgenda, showAgendaDate } from '@/stores/agenda';
@@ -16,11 +17,11 @@ import { AGENDA_VIEWS, type AgendaView } from '@/utils/agendaPeriods';
 import type { LocalDate } from '@/utils/dates';
 
 /** With less room than this, at the default text size, the activity button wraps to its own line. */
-const VIEW_SWITCH_WIDTH = 200;
+const VIEW_SWITCH_WIDTH = 160;
 
 export function AgendaScreen(): ReactElement {
   const { t } = useTranslation();
-  const { fontScale } = useWindowDimensions();
+  const fontScale = Math.min(useWindowDimensions().fontScale, MAX_HEADER_FONT_SCALE);
   const [view, setView] = useState<AgendaView>('day');
   const period = useAgendaPeriod(view);
   useDateParameter();

@@ -66,6 +66,7 @@ export const WeekDates = memo(function WeekDates({
           variant="caption"
           color={weekdayColor}
           numberOfLines={1}
+          adjustsFontSizeToFit
           maxFontSizeMultiplier={MAX_COLUMN_FONT_SCALE}
         >
           {capitalize(formatter.formatWeekday(weekday, 'shortWeekday'))}

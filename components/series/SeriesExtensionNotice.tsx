@@ -6,6 +6,7 @@ import { Pressable, View } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
+import { MAX_HEADER_FONT_SCALE } from '@/constants/navigation';
 import { useClients } from '@/hooks/data/useClients';
 import { useIsOffline } from '@/hooks/data/useSyncState';
 import { useActiveSeries } from '@/hooks/series/seriesQueries';
@@ -31,15 +32,29 @@ export function SeriesExtensionNotice(): ReactElement | null {
         className="min-h-11 flex-1 flex-row items-center gap-2.5 py-1.5 pl-3.5 active:opacity-60"
       >
         <Icon name="repeat" size={16} color="primary-strong" />
-        <Text variant="secondary" color="primary-strong" numberOfLines={3} className="flex-1">
-          {t('series.extension.offer', {
-            name: getFullName(client),
-            date: formatDate(series.last_date, 'short'),
-          })}
-        </Text>
-        <Text variant="secondary" weight="semibold" color="primary-strong" className="underline">
-          {t('series.extension.action')}
-        </Text>
+        <View className="flex-1 flex-row flex-wrap justify-between gap-x-2.5">
+          <Text
+            variant="secondary"
+            color="primary-strong"
+            numberOfLines={3}
+            maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+            className="shrink"
+          >
+            {t('series.extension.offer', {
+              name: getFullName(client),
+              date: formatDate(series.last_date, 'short'),
+            })}
+          </Text>
+          <Text
+            variant="secondary"
+            weight="semibold"
+            color="primary-strong"
+            maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+            className="underline"
+          >
+            {t('series.extension.action')}
+          </Text>
+        </View>
       </Pressable>
       <IconButton
         icon="x"

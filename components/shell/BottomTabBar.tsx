@@ -13,6 +13,8 @@ import { useAgendaStore } from '@/stores/agenda';
 type TabName = 'agenda' | 'clients' | 'payments' | 'practice';
 
 const MIN_BOTTOM_PADDING = 10;
+/** A tab cannot widen. On iOS, a long press shows its label at the full text size. */
+const MAX_LABEL_FONT_SCALE = 1.2;
 
 export function BottomTabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
   const { t } = useTranslation();
@@ -31,8 +33,10 @@ export function BottomTabBar({ state, navigation, insets }: BottomTabBarProps): 
         role="tab"
         aria-label={label}
         aria-selected={isSelected}
+        accessibilityShowsLargeContentViewer
+        accessibilityLargeContentTitle={label}
         onPress={() => navigation.navigate(name)}
-        className={`min-h-[54px] flex-1 items-center gap-0.5 pt-3 active:opacity-50 ${isSelected ? '' : 'opacity-75'}`}
+        className={`min-h-[54px] flex-1 items-center gap-0.5 px-px pt-3 active:opacity-50 ${isSelected ? '' : 'opacity-75'}`}
       >
         <Icon name={icon} size={22} />
         <Text
@@ -40,6 +44,7 @@ export function BottomTabBar({ state, navigation, insets }: BottomTabBarProps): 
           weight={isSelected ? 'bold' : 'medium'}
           numberOfLines={1}
           adjustsFontSizeToFit
+          maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}
         >
           {label}
         </Text>

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
+import { MAX_HEADER_FONT_SCALE } from '@/constants/navigation';
 import { navigateBack } from '@/services/navigation';
 
 interface PageHeaderProps {
@@ -28,7 +29,12 @@ export function PageHeader({
         label={t(`common.${dismissal}`)}
         onPress={() => onDismiss()}
       />
-      <Text role="heading" variant="heading" className="flex-1 text-center">
+      <Text
+        role="heading"
+        variant="heading"
+        maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+        className="flex-1 text-center"
+      >
         {title}
       </Text>
       <View className="min-w-11 items-end">{action}</View>

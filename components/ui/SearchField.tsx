@@ -21,7 +21,9 @@ export function SearchField({
 }: SearchFieldProps): ReactElement {
   const { t } = useTranslation();
   return (
-    <View className="flex-row items-center gap-3 rounded-full border border-border-strong bg-surface pl-4 pr-1">
+    <View
+      className={`flex-row items-center gap-3 rounded-full border border-border-strong bg-surface pl-4 ${value === '' ? 'pr-4' : 'pr-1'}`}
+    >
       <Icon name="search" color="muted" />
       <TextInput
         role="searchbox"

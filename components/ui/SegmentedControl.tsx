@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { Choice } from '@/components/ui/Choice';
 import { Text } from '@/components/ui/Text';
+import { MAX_HEADER_FONT_SCALE } from '@/constants/navigation';
 
 interface SegmentedControlProps<Value> {
   label: string;
@@ -17,6 +18,8 @@ export function SegmentedControl<Value extends string>({
   value,
   onChange,
 }: SegmentedControlProps<Value>): ReactElement {
+  // An equal share of the width cannot hold the longest label at a large text size.
+  const widthClassName = useWindowDimensions().fontScale > 1 ? 'flex-auto' : 'flex-1';
   return (
     <View
       role="radiogroup"
@@ -32,10 +35,11 @@ export function SegmentedControl<Value extends string>({
             isChecked={isSelected}
             hitSlop={{ top: 5, bottom: 5 }}
             onPress={() => onChange(option.value)}
-            className={`min-h-[34px] flex-1 items-center justify-center rounded-full px-2 py-1 active:opacity-70 ${isSelected ? 'bg-surface' : ''}`}
+            className={`min-h-[34px] ${widthClassName} items-center justify-center rounded-full px-2 py-1 active:opacity-70 ${isSelected ? 'bg-surface' : ''}`}
           >
             <Text
               variant="secondary"
+              maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
               weight={isSelected ? 'semibold' : 'medium'}
               color={isSelected ? 'foreground' : 'muted'}
               className="text-center"

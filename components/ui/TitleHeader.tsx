@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Text } from '@/components/ui/Text';
+import { MAX_HEADER_FONT_SCALE } from '@/constants/navigation';
 
 interface TitleHeaderProps {
   title: string;
@@ -14,11 +15,17 @@ export function TitleHeader({ title, subtitle, actions }: TitleHeaderProps): Rea
   return (
     <View className="flex-row items-center gap-2 px-5 pb-2 pt-3">
       <View className="flex-1">
-        <Text role="heading" variant="title">
+        <Text
+          role="heading"
+          variant="title"
+          numberOfLines={1}
+          adjustsFontSizeToFit
+          maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+        >
           {title}
         </Text>
         {subtitle ? (
-          <Text variant="secondary" color="muted">
+          <Text variant="secondary" color="muted" maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}>
             {subtitle}
           </Text>
         ) : null}
