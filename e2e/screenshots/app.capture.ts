@@ -42,7 +42,7 @@ const DOUBLE_TEXT_CSS = Object.entries(fontSizes)
 
 const UNAVAILABLE_DATA_HANDLERS: Record<string, (route: Route) => unknown> = {
   loading: () => {},
-  error: (route) => route.fulfill({ status: 500, json: {} }),
+  error: (route) => route.fulfill({ status: 500, json: { code: 'internal_error' } }),
 };
 
 /** The app needs these to start and to count as online. */

@@ -83,8 +83,8 @@ function interceptNextWrite(page: Page) {
   });
 }
 
-async function answerWithError(page: Page, route: Route, status: number, json = {}) {
-  await route.fulfill({ status, json });
+async function answerWithError(page: Page, route: Route, status: number, code: string) {
+  await route.fulfill({ status, json: { code } });
   await page.unrouteAll();
 }
 
@@ -101,10 +101,13 @@ function listStates({ path, submitLabel = 'Save', invalidValues = {}, validValue
 
   let pendingWrite: Promise<Route>;
   states[`${name}-saving`] = [
-    async (page) => void (pendingWrite = interceptNextWrite(page)),
+    async (page) => {
+      pendingWrite = interceptNextWrite(page);
+    },
     ...listSubmitSteps(validValues),
   ];
-  states[`${name}-failed`] = async (page) => answerWithError(page, await pendingWrite, 500);
+  states[`${name}-failed`] = async (page) =>
+    answerWithError(page, await pendingWrite, 500, 'internal_error');
   return states;
 }
 
@@ -116,7 +119,7 @@ export function listFormStates(forms: Form[]): Screens {
 async function saveRejectedClient(page: Page) {
   const pendingWrite = interceptNextWrite(page);
   await clickLast('Save')(page);
-  await answerWithError(page, await pendingWrite, 422, { code: 'validation_failed' });
+  await answerWithError(page, await pendingWrite, 422, 'validation_failed');
 }
 
 /** The failed save of a form that queues its write. */
