@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, View } from 'react-native';
+import { PixelRatio, Pressable, View } from 'react-native';
 
 import { ContactButtons } from '@/components/appointments/ContactButtons';
 import { StatusBadge } from '@/components/appointments/StatusBadge';
@@ -19,6 +19,9 @@ import type { Appointment, Client } from '@/types/models';
 import { shadeColor, tintColor } from '@/utils/color';
 import { getElapsedMinutes } from '@/utils/dates';
 import { joinDetails } from '@/utils/text';
+
+/** At the default text size. With less room beside it, the contact buttons wrap below the name. */
+const MIN_SUMMARY_WIDTH = 170;
 
 interface AppointmentCardProps {
   appointment: Appointment;
@@ -95,7 +98,8 @@ function ClientSummary({ appointment, client }: AppointmentCardProps): ReactElem
         role="button"
         disabled={!client}
         onPress={() => router.push(`/client/${appointment.client_id}`)}
-        className="min-w-[170px] flex-1 flex-row items-center gap-3 active:opacity-60"
+        className="shrink grow flex-row items-center gap-3 active:opacity-60"
+        style={{ flexBasis: MIN_SUMMARY_WIDTH * PixelRatio.getFontScale() }}
       >
         <Avatar name={name} />
         <View className="flex-1">

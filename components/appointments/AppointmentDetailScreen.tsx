@@ -1,7 +1,6 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { AppointmentActions } from '@/components/appointments/AppointmentActions';
 import { AppointmentCard } from '@/components/appointments/AppointmentCard';
@@ -18,7 +17,7 @@ import { PageHeader } from '@/components/ui/PageHeader';
 import { QueryContent } from '@/components/ui/QueryContent';
 import { Screen } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
-import { Skeleton } from '@/components/ui/Skeleton';
+import { DetailSkeleton } from '@/components/ui/Skeleton';
 import { useMarkSeen } from '@/hooks/appointments/useMarkSeen';
 import { useAppointment } from '@/hooks/data/useAppointments';
 import { useClient } from '@/hooks/data/useClients';
@@ -94,16 +93,5 @@ function AppointmentDetail({ appointment }: { appointment: Appointment }): React
       <AppointmentPayments appointment={appointment} />
       {client && <AppointmentOptions appointment={appointment} client={client} />}
     </>
-  );
-}
-
-function DetailSkeleton(): ReactElement {
-  const { t } = useTranslation();
-  return (
-    <View accessible role="progressbar" aria-label={t('common.loading')} className="gap-4">
-      <Skeleton className="h-44 rounded-card" />
-      <Skeleton className="h-14 rounded-control" />
-      <Skeleton className="h-24 rounded-card" />
-    </View>
   );
 }

@@ -54,6 +54,7 @@ export function NotifyClientRow({
       subtitle={[client.email, isShared && t('appointments.notify.shared')]
         .filter(Boolean)
         .join('\n')}
+      subtitleLineCount={isShared ? undefined : 1}
       isOn={isOn}
       onChange={setIsOn}
     />

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { SectionAction } from '@/components/availability/SectionAction';
 import { PendingBadge } from '@/components/sync/PendingBadge';
@@ -12,6 +12,9 @@ import { Text } from '@/components/ui/Text';
 import { useAvailability } from '@/hooks/data/useAvailability';
 import { useHoursFormatter } from '@/hooks/practice/useHoursFormatter';
 import { listDayRanges, WEEKDAYS, type HoursRange } from '@/utils/weeklyHours';
+
+/** At the default text size. With less room beside the day's name, the hours wrap below it. */
+const HOURS_RANGE_WIDTH = 92;
 
 export function WeeklyHoursSection(): ReactElement {
   const { t } = useTranslation();
@@ -47,15 +50,19 @@ export function WeeklyHoursSection(): ReactElement {
 function DaySummary({ weekday, ranges }: { weekday: number; ranges: HoursRange[] }): ReactElement {
   const { t } = useTranslation();
   const { formatDayName, formatHours } = useHoursFormatter();
+  const { fontScale } = useWindowDimensions();
   const isOpen = ranges.length > 0;
   const color = isOpen ? 'foreground' : 'muted';
   const hoursTexts = isOpen ? ranges.map(formatHours) : [t('availability.hours.closed')];
   return (
-    <View accessible className="flex-row gap-3">
+    <View accessible className="flex-row flex-wrap gap-x-3">
       <Text variant="secondary" weight="semibold" color={color}>
         {formatDayName(weekday)}
       </Text>
-      <View className="flex-1 flex-row flex-wrap justify-end gap-x-3">
+      <View
+        className="grow flex-row flex-wrap justify-end gap-x-3"
+        style={{ flexBasis: HOURS_RANGE_WIDTH * fontScale }}
+      >
         {hoursTexts.map((text) => (
           <Text key={text} variant="secondary" color={color} className="text-right">
             {text}

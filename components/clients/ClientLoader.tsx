@@ -6,6 +6,7 @@ import { Button } from '@/components/ui/Button';
 import { PageHeader } from '@/components/ui/PageHeader';
 import { QueryContent } from '@/components/ui/QueryContent';
 import { Screen } from '@/components/ui/Screen';
+import { DetailSkeleton } from '@/components/ui/Skeleton';
 import { StatusMessage } from '@/components/ui/StatusMessage';
 import { useClient } from '@/hooks/data/useClients';
 import { navigateBack } from '@/services/navigation';
@@ -33,7 +34,9 @@ export function ClientLoader({ dismissal, children }: ClientLoaderProps): ReactE
           <Button label={t('common.done')} onPress={navigateBack} />
         </StatusMessage>
       ) : (
-        <QueryContent query={query}>{() => null}</QueryContent>
+        <QueryContent query={query} skeleton={<DetailSkeleton />}>
+          {() => null}
+        </QueryContent>
       )}
     </Screen>
   );

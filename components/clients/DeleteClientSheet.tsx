@@ -60,7 +60,11 @@ export function DeleteClientSheet({ client, onClose }: DeleteClientSheetProps): 
       <Notice icon="archive" message={t('clients.deletion.keepRecords')} />
       <View className="gap-2">
         {!client.archived && (
-          <Button label={t('clients.deletion.archiveInstead')} onPress={archiveClient} />
+          <Button
+            variant="outline"
+            label={t('clients.deletion.archiveInstead')}
+            onPress={archiveClient}
+          />
         )}
         <Button
           variant="danger"

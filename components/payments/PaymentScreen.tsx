@@ -9,6 +9,7 @@ import { Button } from '@/components/ui/Button';
 import { PageHeader } from '@/components/ui/PageHeader';
 import { QueryContent } from '@/components/ui/QueryContent';
 import { Screen } from '@/components/ui/Screen';
+import { DetailSkeleton } from '@/components/ui/Skeleton';
 import { useIsOffline } from '@/hooks/data/useSyncState';
 import { usePayment } from '@/hooks/payments/usePayments';
 import { useReceiptActions } from '@/hooks/payments/useReceipt';
@@ -46,7 +47,9 @@ export function PaymentScreen({ paymentId }: { paymentId: string }): ReactElemen
       footer={query.data && renderFooter(query.data)}
       onRefresh={query.refetch}
     >
-      <QueryContent query={query}>{(payment) => <PaymentDetails payment={payment} />}</QueryContent>
+      <QueryContent query={query} skeleton={<DetailSkeleton />}>
+        {(payment) => <PaymentDetails payment={payment} />}
+      </QueryContent>
     </Screen>
   );
 }

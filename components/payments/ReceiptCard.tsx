@@ -54,11 +54,9 @@ export function ReceiptCard({
       </View>
       <View className="gap-2.5 px-4 py-5">
         {details.map(({ label, value }) => (
-          <View key={label} accessible className="flex-row gap-4">
-            <Text color="muted" className="max-w-[55%]">
-              {label}
-            </Text>
-            <Text weight="medium" className="min-w-0 flex-1 text-right">
+          <View key={label} accessible className="flex-row flex-wrap justify-between gap-x-4">
+            <Text color="muted">{label}</Text>
+            <Text weight="medium" className="shrink">
               {value}
             </Text>
           </View>

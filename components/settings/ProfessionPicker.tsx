@@ -31,7 +31,7 @@ export function ProfessionPicker({ value, error, onChange }: ProfessionPickerPro
             }
             isSelected={profession === value}
             onPress={() => onChange(profession)}
-            className="max-w-full"
+            className="max-w-full grow"
           />
         ))}
       </View>

@@ -34,14 +34,16 @@ export function ConnectionBanner(): ReactElement | null {
           className={`${BAR_CLASSES} bg-foreground`}
         >
           <Icon name="wifi-off" size={16} color="primary" />
-          <Text variant="secondary" color="surface" className="flex-1">
+          <View className="flex-1 flex-row flex-wrap gap-x-1">
             <Text variant="secondary" weight="semibold" color="surface">
               {t('sync.banner.offline')}
-            </Text>{' '}
-            {pendingCount > 0
-              ? t('sync.banner.pendingCount', { count: pendingCount })
-              : t('sync.banner.nothingPending')}
-          </Text>
+            </Text>
+            <Text variant="secondary" color="surface" className="shrink">
+              {pendingCount > 0
+                ? t('sync.banner.pendingCount', { count: pendingCount })
+                : t('sync.banner.nothingPending')}
+            </Text>
+          </View>
         </View>
       )}
       {hasNotSavedLink && (

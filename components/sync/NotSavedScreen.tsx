@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { RejectedWriteCard } from '@/components/sync/RejectedWriteCard';
@@ -10,6 +10,7 @@ import { Text } from '@/components/ui/Text';
 import { useSyncState } from '@/hooks/data/useSyncState';
 import { useRejectedWrites } from '@/hooks/sync/useRejectedWrites';
 import { navigateBack } from '@/services/navigation';
+import { hideToast } from '@/stores/toast';
 
 function EmptyState(): ReactElement {
   const { t } = useTranslation();
@@ -37,6 +38,8 @@ function EmptyState(): ReactElement {
 export function NotSavedScreen(): ReactElement {
   const { t } = useTranslation();
   const { writes } = useRejectedWrites();
+  // The toast that reports a rejection would cover the back button.
+  useEffect(hideToast, []);
   return (
     <Screen header={<PageHeader title={t('sync.notSaved.title')} />}>
       {writes.length === 0 ? (

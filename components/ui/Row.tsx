@@ -27,7 +27,11 @@ export function Row({ trailing, onPress, isDisabled = false, ...content }: RowPr
       className={`${ROW_CLASSES} active:bg-background`}
     >
       <RowContent {...content} trailing={trailing} />
-      {trailing == null && <Icon name={isDisabled ? 'slash' : 'chevron-right'} color="muted" />}
+      {trailing == null && (
+        <View className="-ml-2 -mr-1">
+          <Icon name={isDisabled ? 'slash' : 'chevron-right'} color="muted" />
+        </View>
+      )}
     </Pressable>
   );
 }

@@ -28,3 +28,15 @@ export function RowsSkeleton({ rowCount = 4 }: { rowCount?: number }): ReactElem
     </View>
   );
 }
+
+/** The cards of a page about one record. */
+export function DetailSkeleton(): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <View accessible role="progressbar" aria-label={t('common.loading')} className="gap-4">
+      <Skeleton className="h-44 rounded-card" />
+      <Skeleton className="h-14 rounded-control" />
+      <Skeleton className="h-24 rounded-card" />
+    </View>
+  );
+}

@@ -59,12 +59,14 @@ describe('offline', () => {
   test('an edit of notes shows at once with the banner, and syncs after reconnecting', async () => {
     const app = await renderEditor();
     await app.setOffline(true);
-    expect(screen.getByText('You’re offline. Changes will sync later.')).toBeOnTheScreen();
+    expect(screen.getByRole('status')).toHaveTextContent(/You’re offline.*Changes will sync later/);
 
     await pressButton('Edit notes');
     expect(screen.getByText('Much looser')).toBeOnTheScreen();
     expect(screen.getByText('Pending')).toBeOnTheScreen();
-    expect(screen.getByText('You’re offline. 1 change will sync later.')).toBeOnTheScreen();
+    expect(screen.getByRole('status')).toHaveTextContent(
+      /You’re offline.*1 change will sync later/,
+    );
 
     await app.setOffline(false);
     expect(app.server.data.appointments[0].notes).toBe('Much looser');
