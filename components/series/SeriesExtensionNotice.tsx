@@ -36,7 +36,7 @@ export function SeriesExtensionNotice(): ReactElement | null {
           <Text
             variant="secondary"
             color="primary-strong"
-            numberOfLines={3}
+            numberOfLines={4}
             maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
             className="shrink"
           >
