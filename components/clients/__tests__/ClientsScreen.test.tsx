@@ -39,7 +39,7 @@ test('a row shows the last visit and the amount due', async () => {
 
 test('a row without a visit shows the next one', async () => {
   await renderList();
-  expect(screen.getByText('No visit yet · next on 13 Jan')).toBeOnTheScreen();
+  expect(screen.getByText('No recorded visit · next on 13 Jan')).toBeOnTheScreen();
 });
 
 test('a visit from long ago shows its year', async () => {
