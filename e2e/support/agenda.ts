@@ -11,9 +11,20 @@ async function getBox(locator: Locator) {
   return box;
 }
 
+/** A page of the grid slides in from the side when the date changes. */
+async function waitForSlideIn(locator: Locator) {
+  await expect(async () => {
+    const { x, width } = await getBox(locator);
+    expect(Math.round(x)).toBeGreaterThanOrEqual(0);
+    expect(Math.round(x + width)).toBeLessThanOrEqual(locator.page().viewportSize()!.width);
+  }).toPass();
+}
+
 /** A point just below the line of the wall-clock `hour`, in the middle of the column of `date`. */
 async function getGridPoint(page: Page, date: string, hour: number) {
-  const { x, y, width, height } = await getBox(getColumn(page, date));
+  const column = getColumn(page, date);
+  await waitForSlideIn(column);
+  const { x, y, width, height } = await getBox(column);
   return { x: x + width / 2, y: y + (hour / 24) * height + 4 };
 }
 
@@ -42,7 +53,10 @@ export async function tapGrid(page: Page, date: string, hour: number) {
 
 /** Holds the mouse button down on the top of `block` until it lifts. */
 export async function liftBlock(page: Page, block: Locator) {
-  await block.hover({ position: { x: (await getBox(block)).width / 2, y: 4 } });
+  await waitForSlideIn(block);
+  const { x, y, width } = await getBox(block);
+  // `hover` scrolls the grid when it retries, which can put the drop point in the edge scroll zone.
+  await page.mouse.move(x + width / 2, y + 4);
   await page.mouse.down();
   await expect(getDragLabel(page)).toBeVisible();
 }
