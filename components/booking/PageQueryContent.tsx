@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { BrandPage } from '@/components/booking/BrandPage';
 import { UnknownLinkPage } from '@/components/booking/UnknownLinkPage';
 import { LoadError } from '@/components/ui/LoadError';
-import { RowsSkeleton } from '@/components/ui/Skeleton';
+import { DetailSkeleton } from '@/components/ui/Skeleton';
 import { toApiError } from '@/services/api/http';
 
 /** A slug or token that the API refuses to read is as unknown as one that it cannot find. */
@@ -31,7 +31,7 @@ export function PageQueryContent<Data>({
     </BrandPage>
   ) : (
     <BrandPage title={t('common.loading')}>
-      <RowsSkeleton rowCount={3} />
+      <DetailSkeleton />
     </BrandPage>
   );
 }

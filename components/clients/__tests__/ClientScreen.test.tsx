@@ -93,7 +93,7 @@ test('New appointment starts with this client', async () => {
 
 test('an unknown client gets an explanation', async () => {
   await renderRecord({ clients: [] });
-  expect(screen.getByText('This client no longer exists')).toBeOnTheScreen();
+  expect(screen.getByText('This client can’t be found')).toBeOnTheScreen();
 });
 
 describe('notes', () => {

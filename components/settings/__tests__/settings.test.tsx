@@ -67,7 +67,7 @@ describe('preferences', () => {
   });
 });
 
-test.each(['Change email address', 'Change password', 'Export all data', 'Delete account'])(
+test.each(['Change email', 'Change password', 'Export all data', 'Delete account'])(
   'offline, "%s" is disabled with the reason',
   async (title) => {
     const app = await renderSettings();
@@ -94,10 +94,10 @@ describe('credentials', () => {
       app.server.data.practitioner.email = body.email;
       return [204];
     });
-    await pressButton(/Change email address/);
+    await pressButton(/Change email/);
     fillFields({ 'New email address': 'new@example.com', Password: TEST_PASSWORD });
     await pressButton('Save');
-    expect(screen.getByRole('button', { name: /Change email address/ })).toHaveTextContent(
+    expect(screen.getByRole('button', { name: /Change email/ })).toHaveTextContent(
       /new@example.com/,
     );
   });
