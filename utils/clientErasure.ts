@@ -1,4 +1,5 @@
-import type { Write } from '@/types/writes';
+import type { Appointment } from '@/types/models';
+import type { RejectedWrite, Write } from '@/types/writes';
 
 /** The clients whose name or notes `write` stores. */
 export function listWriteClientIds(write: Write): string[] {
@@ -11,16 +12,35 @@ export function listWriteClientIds(write: Write): string[] {
   ];
 }
 
+/** `write` under the client whom its appointment now has. Null if that is `deletedClientId`. */
+function reassignWrite(
+  write: RejectedWrite & { resource: 'appointments' },
+  deletedClientId: string,
+  appointments: Appointment[],
+): RejectedWrite | null {
+  const isOwnRecord = ({ id }: Appointment): boolean => id === write.record.id;
+  const patch = write.effects.appointments?.find(({ record }) => isOwnRecord(record))?.patch ?? {};
+  // A write that sets `client_id` was typed for that client, whatever the server holds.
+  const current =
+    'client_id' in write.fields ? { ...write.record, ...patch } : appointments.find(isOwnRecord);
+  if (!current || current.client_id === deletedClientId) return null;
+  const { client_id, client_name, booked_name, booked_phone } = current;
+  const record = { ...write.record, client_id, client_name, booked_name, booked_phone };
+  return { ...write, record, effects: { appointments: [{ record, patch }] } };
+}
+
 /**
- * What remains of a rejected `write` once the client `clientId` is deleted. As on the server, only
- * a payment does, under `deletedClientName`.
+ * What remains of a rejected `write` once the client `clientId` is deleted: a payment, under
+ * `deletedClientName`, and the edit of one of `appointments` that now has another client.
  */
-export function eraseClientFromWrite<T extends Write>(
-  write: T,
+export function eraseClientFromWrite(
+  write: RejectedWrite,
   clientId: string,
+  appointments: Appointment[],
   deletedClientName: string,
-): T | null {
+): RejectedWrite | null {
   if (!listWriteClientIds(write).includes(clientId)) return write;
+  if (write.resource === 'appointments') return reassignWrite(write, clientId, appointments);
   if (write.resource !== 'payments') return null;
   const record = { ...write.record, client_id: null, client_name: deletedClientName };
   return { ...write, record, effects: { payments: [{ record, patch: write.fields }] } };

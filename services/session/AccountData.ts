@@ -6,6 +6,7 @@ import { CachePersister } from '@/services/cache/CachePersister';
 import { refreshAppointment, refreshCache, refreshRecord } from '@/services/cache/cacheRefresh';
 import { getCachedAppointments } from '@/services/cache/cacheUpdates';
 import { clientsQuery, fetchIsClientDeleted } from '@/services/cache/queries';
+import { offlineQueryKeys } from '@/services/cache/queryKeys';
 import { startQueryRetries } from '@/services/cache/queryRetries';
 import { bookingEvents } from '@/services/events/bookingEvents';
 import { openEventStream } from '@/services/events/eventStream';
@@ -13,11 +14,12 @@ import type { EncryptedStorage } from '@/services/storage/EncryptedStorage';
 import { StoredMap } from '@/services/storage/StoredMap';
 import { sendWrite } from '@/services/writes/sendWrite';
 import { WriteQueue } from '@/services/writes/WriteQueue';
-import type { ChangedResource, StreamEvent } from '@/types/models';
+import type { Appointment, ChangedResource, StreamEvent } from '@/types/models';
 import type { RejectedWrite, StoredDraft, Write } from '@/types/writes';
 import { eraseClientFromWrite, listWriteClientIds } from '@/utils/clientErasure';
 import { Emitter } from '@/utils/emitter';
 import { Mutex } from '@/utils/mutex';
+import { listEffects, projectRecords } from '@/utils/projection';
 
 export const writeRejections = new Emitter<RejectedWrite>();
 
@@ -137,7 +139,7 @@ export class AccountData {
     if (id === null || resource !== 'appointments')
       return refreshRecord(this.queryClient, resource, id);
     const appointment = await refreshAppointment(this.queryClient, id);
-    if (!appointment) await this.clearDrafts([id]);
+    if (!appointment) await this.clearDrafts(id);
     else if (type !== 'data.changed') bookingEvents.emit({ type, appointment });
   }
 
@@ -145,8 +147,6 @@ export class AccountData {
     await refreshRecord(this.queryClient, 'clients', clientId);
     const clients = this.queryClient.getQueryData(clientsQuery.queryKey);
     if (!clients || clients.some(({ id }) => id === clientId)) return;
-    const appointments = getCachedAppointments(this.queryClient, { clientId });
-    await this.clearDrafts(appointments.map(({ id }) => id));
     await this.eraseClient(clientId);
   }
 
@@ -163,32 +163,48 @@ export class AccountData {
     for (const clientId of clientIds) {
       // Exclusive, so that the client's create is not sent between the two requests of the check.
       await this.runWhileOpen(async () => {
-        if (await fetchIsClientDeleted(clientId)) await this.eraseClient(clientId);
+        if (!(await fetchIsClientDeleted(clientId))) return;
+        // The event of a reassignment may have been missed too.
+        await this.queryClient.refetchQueries(
+          { queryKey: offlineQueryKeys.appointments },
+          { cancelRefetch: false, throwOnError: true },
+        );
+        await this.eraseClient(clientId);
       });
     }
   }
 
   private async applyClientDeletion(write: Write): Promise<void> {
-    if (write.action !== 'delete' || write.resource !== 'clients') return;
-    const appointmentIds = (write.effects.appointments ?? []).map(({ record }) => record.id);
-    await this.clearDrafts(appointmentIds);
-    await this.eraseClient(write.record.id);
+    if (write.action === 'delete' && write.resource === 'clients')
+      await this.eraseClient(write.record.id);
   }
 
-  /** Erases the client from the drafts and the rejected writes. */
+  /** Erases the client's drafts and rejected writes. Those of a reassigned appointment follow it. */
   private async eraseClient(clientId: string): Promise<void> {
-    await this.clearDrafts([clientId]);
+    const appointments = projectRecords(
+      getCachedAppointments(this.queryClient),
+      listEffects(this.writeQueue.pendingWrites, 'appointments'),
+    );
+    await this.eraseClientDrafts(clientId, appointments);
     await this.writeQueue.updateRejected((write) =>
-      eraseClientFromWrite(write, clientId, t('common.deletedClient')),
+      eraseClientFromWrite(write, clientId, appointments, t('common.deletedClient')),
     );
   }
 
-  /** Clears the drafts whose key or `clientId` holds one of `recordIds`. */
-  private async clearDrafts(recordIds: string[]): Promise<void> {
+  private async eraseClientDrafts(clientId: string, appointments: Appointment[]): Promise<void> {
     for (const key of this.drafts.listKeys()) {
-      const clientId = this.drafts.get(key)?.clientId;
-      if (recordIds.some((id) => key.includes(id) || id === clientId))
-        await this.drafts.delete(key);
+      const draft = this.drafts.get(key);
+      const ownerId = appointments.find(({ id }) => key.includes(id))?.client_id ?? draft?.clientId;
+      if (ownerId === clientId || key.includes(clientId)) await this.drafts.delete(key);
+      else if (draft?.clientId === clientId)
+        await this.drafts.set(key, { ...draft, clientId: ownerId });
+    }
+  }
+
+  /** Clears the drafts whose key contains `recordId`. */
+  private async clearDrafts(recordId: string): Promise<void> {
+    for (const key of this.drafts.listKeys()) {
+      if (key.includes(recordId)) await this.drafts.delete(key);
     }
   }
 

@@ -53,6 +53,10 @@ export class WriteQueue {
     return this.entries.length + this.unreadableCount;
   }
 
+  get pendingWrites(): QueuedWrite[] {
+    return this.entries.filter((entry) => !entry.rejection);
+  }
+
   get rejectedWrites(): RejectedWrite[] {
     return this.entries.filter(isRejected);
   }
@@ -200,7 +204,7 @@ export class WriteQueue {
     this.entries = entries.sort((first, second) => first.sequence - second.sequence);
     if (this.isStopped) return;
     useSyncStore.setState({
-      pendingWrites: entries.filter((entry) => !entry.rejection),
+      pendingWrites: this.pendingWrites,
       rejectedWrites: this.rejectedWrites,
     });
   }

@@ -103,6 +103,14 @@ describe("a client's rejected writes", () => {
     expect(app.listRejectedNotes()).toEqual([]);
   });
 
+  test('stay when the check for a deletion fails', async () => {
+    const app = await renderPractice();
+    await app.editNotes();
+    app.server.fail('GET', '/clients/.*', 503, 'service_unavailable');
+    await app.restart();
+    expect(app.listRejectedNotes()).toEqual(['Asthma', 'Left knee', 'Migraine']);
+  });
+
   test('stay when the client was never created', async () => {
     const app = await renderPractice();
     app.server.fail('POST', '/clients', 422, 'validation_failed');
@@ -137,5 +145,61 @@ describe('the draft of an appointment that is not cached', () => {
     app.deleteClientElsewhere();
     await app.restart();
     expect(await listDraftKeys()).toEqual([]);
+  });
+});
+
+describe('an appointment that was reassigned before its first client is deleted', () => {
+  const reassignment = { client_id: otherClient.id };
+
+  async function renderWithUnsavedNotes() {
+    const app = await renderDataHook(
+      () => ({
+        rejected: useRejectedWrites(),
+        draft: useDraft(`appointment-notes/${appointment.id}`, appointment),
+      }),
+      { data: { clients: [client, otherClient], appointments: [{ ...appointment }] } },
+    );
+    app.getValue().draft.saveDraft('Half a sen');
+    app.server.data.appointments[0].notes = 'Typed elsewhere';
+    await app.write((writes) =>
+      writes.updateRecord('appointments', appointment, { notes: 'Knee' }),
+    );
+    return app;
+  }
+
+  async function expectNotesKept(app) {
+    const { writes } = app.getValue().rejected;
+    expect(writes).toMatchObject([{ fields: { notes: 'Knee' }, record: reassignment }]);
+    expect(JSON.stringify(writes)).not.toContain(client.first_name);
+    expect(await listDraftKeys()).not.toEqual([]);
+  }
+
+  test('keeps its unsaved notes, when both were done on this phone', async () => {
+    const app = await renderWithUnsavedNotes();
+    await app.setOffline(true);
+    await app.write((writes) => writes.updateRecord('appointments', appointment, reassignment));
+    await app.write((writes) => writes.deleteRecord('clients', client));
+    await app.setOffline(false);
+    await expectNotesKept(app);
+  });
+
+  test('keeps its unsaved notes, when both events were missed', async () => {
+    const app = await renderWithUnsavedNotes();
+    Object.assign(app.server.data.appointments[0], reassignment);
+    app.server.data.clients.shift();
+    await app.restart();
+    await expectNotesKept(app);
+  });
+
+  test('keeps the notes of a reassignment that is rejected', async () => {
+    const app = await renderPractice();
+    await app.setOffline(true);
+    await app.write((writes) =>
+      writes.updateRecord('appointments', appointment, { ...reassignment, notes: 'Knee' }),
+    );
+    await app.deleteClient();
+    await app.setOffline(false);
+    expect(app.listRejectedNotes()).toEqual(['Knee']);
+    expect(JSON.stringify(app.getValue().rejected.writes)).not.toContain(client.first_name);
   });
 });
