@@ -12,6 +12,11 @@ export interface ClientNotice {
   setIsOn: (isOn: boolean) => void;
 }
 
+/** A new client is matched by name, since they get an id during a save that can fail. */
+function isSameRecipient(previous: Recipient, current: Recipient): boolean {
+  return previous.id ? previous.id === current.id : getFullName(previous) === getFullName(current);
+}
+
 /**
  * The state of "Email the client". It starts off for an address that another client has too.
  * `newRecipient` stands for a client who is not stored yet.
@@ -21,17 +26,15 @@ export function useClientNotice(
   newRecipient?: Recipient,
 ): ClientNotice {
   const clients = useClients().data;
-  const [choice, setChoice] = useState<{ name: string | undefined; isOn: boolean }>();
+  const [choice, setChoice] = useState<{ client: Recipient; isOn: boolean }>();
   const client = clients?.find(({ id }) => id === clientId) ?? newRecipient;
-  // The choice follows the name, since a new client gets an id during a save that can fail.
-  const name = client && getFullName(client);
   const isShared = client !== undefined && isEmailShared(client, clients ?? []);
   // Without the client list the switch can't be shown, so nothing is sent.
   const isOnByDefault = clients !== undefined && !isShared;
   return {
     client,
     isShared,
-    isOn: choice && choice.name === name ? choice.isOn : isOnByDefault,
-    setIsOn: (isOn) => setChoice({ name, isOn }),
+    isOn: choice && client && isSameRecipient(choice.client, client) ? choice.isOn : isOnByDefault,
+    setIsOn: (isOn) => setChoice(client && { client, isOn }),
   };
 }

@@ -57,6 +57,21 @@ describe('the client', () => {
     expect(appointments).toMatchObject([{ client_id: clients[0].id }]);
   });
 
+  test('"Email the client" is not carried over to a client with the same name', async () => {
+    const clients = ['first', 'second'].map((name) =>
+      buildClient({ email: `${name}@example.com` }),
+    );
+    const app = await renderFormFor(clients[0], { clients });
+    await pressControl('switch', /first@example.com/);
+    await pressButton(/Camille Roux/);
+    await typeText(SEARCH_LABEL, 'second@');
+    await pressButton(/Camille Roux/);
+
+    await pressButton('Save');
+
+    expect(getCreateBody(app)).toMatchObject({ client_id: clients[1].id, notify_client: true });
+  });
+
   test('a discarded form creates no client', async () => {
     const app = await renderPage(FORM_URL);
     await typeText(SEARCH_LABEL, 'Idris');
@@ -134,6 +149,50 @@ describe("a new client's contact details", () => {
     await pressButton('Save');
 
     expect(getCreateBody(app).notify_client).toBe(false);
+  });
+
+  describe('after a failed save of a series', () => {
+    const occurrence = {
+      date: '2027-01-14',
+      starts_at: THURSDAY_AT_TEN,
+      ends_at: '2027-01-14T10:00:00.000Z',
+      appointments: [],
+      time_off: [],
+    };
+
+    async function failSeriesSave() {
+      const app = await addNewClient();
+      app.server.on('POST', '/series/preview', () => [200, [occurrence]]);
+      app.server.fail('POST', '/series', 409, 'overlap');
+      await typeText(EMAIL_LABEL, 'idris@example.com');
+      await pressControl('switch', /Email the client/);
+      await pressButton(/Does not repeat/);
+      await pressControl('radio', 'Every week');
+      await pressButton('Save 1 appointment');
+      return app;
+    }
+
+    test('a retry creates no second client and keeps the switch off', async () => {
+      const app = await failSeriesSave();
+
+      await pressButton('Save 1 appointment');
+
+      expect(app.server.data.clients).toMatchObject([{ email: 'idris@example.com' }]);
+      expect(app.server.getRequests('POST', '/series')).toMatchObject([
+        { body: { notify_client: false } },
+        { body: { notify_client: false } },
+      ]);
+    });
+
+    test('another new client starts without the address', async () => {
+      await failSeriesSave();
+
+      await pressButton(/Idris/);
+      await typeText(SEARCH_LABEL, 'Zoé');
+      await pressButton(/Add “Zoé”/);
+
+      expect(screen.getByLabelText(EMAIL_LABEL)).toHaveDisplayValue('');
+    });
   });
 
   test('are dropped when a stored client is chosen instead', async () => {
