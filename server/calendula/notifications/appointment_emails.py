@@ -47,9 +47,10 @@ def queue_client_email(
     occurrences = sorted([*deferred_occurrences, *occurrences], key=attrgetter("starts_at"))
     if not occurrences or client.email is None or not (client.emails_enabled or is_client_action):
         return
+    booking_languages = (occurrence.language for occurrence in occurrences if occurrence.language)
     content = ClientEmailContent(
         recipient=client.email,
-        language=(upcoming or appointments)[0].language or practitioner.language,
+        language=next(booking_languages, practitioner.language),
         topic=topic,
         occurrences=occurrences,
         previous_starts_at=previous_starts_at,

@@ -29,6 +29,7 @@ class Occurrence(BaseModel):
     ends_at: datetime
     sequence: int
     cancel_token: str | None
+    language: Language | None
     service_name: str
     service_location: str | None
 
@@ -40,6 +41,7 @@ class Occurrence(BaseModel):
             ends_at=appointment.ends_at,
             sequence=appointment.ics_sequence,
             cancel_token=appointment.cancel_token,
+            language=appointment.language,
             service_name=service.name,
             service_location=service.location,
         )

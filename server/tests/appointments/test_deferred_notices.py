@@ -67,6 +67,15 @@ async def test_each_date_keeps_its_service(
     assert [event.location.value for event in email.calendar.vevent_list] == ["Lyon", VIDEO_LINK]
 
 
+async def test_email_keeps_the_language_of_a_deferred_online_booking(
+    cancel, appointment, create_appointment, read_queued_emails
+):
+    await cancel(await create_appointment("2027-03-05T09:00Z", language="de"), defer_notice=True)
+    await cancel(appointment)
+
+    assert [email.language for email in await read_queued_emails()] == ["de"]
+
+
 async def test_deferred_email_is_sent_after_the_timeout(cancel, appointment, deliver_emails, clock):
     await cancel(appointment, defer_notice=True)
 
