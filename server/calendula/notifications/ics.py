@@ -23,9 +23,11 @@ class CalendarEvent:
 
 
 def get_calendar_method(events: Sequence[CalendarEvent]) -> str:
-    """Return the iTIP (RFC 5546) method, which the MIME part that carries `events` repeats."""
-    is_cancellation = bool(events) and all(event.is_cancelled for event in events)
-    return "CANCEL" if is_cancellation else "PUBLISH"
+    """Return the iTIP (RFC 5546) method, which the MIME part that carries `events` repeats.
+
+    `CANCEL` allows only one `UID`, so several cancelled events are published with their status.
+    """
+    return "CANCEL" if len(events) == 1 and events[0].is_cancelled else "PUBLISH"
 
 
 def build_calendar(

@@ -39,13 +39,13 @@ async def test_last_cancellation_sends_one_email_with_every_date(
     assert await deliver_emails() == []
 
 
-async def test_attachment_cancels_each_event(cancel, appointments, deliver_emails):
+async def test_attachment_publishes_each_event_as_cancelled(cancel, appointments, deliver_emails):
     await cancel(appointments[0], defer_notice=True)
     await cancel(appointments[1])
 
     [email] = await deliver_emails()
 
-    assert email.calendar.method.value == "CANCEL"
+    assert email.calendar.method.value == "PUBLISH"
     assert list_event_ids(email) == [str(appointment.id) for appointment in appointments[:2]]
     assert [(event.status.value, event.sequence.value) for event in email.calendar.vevent_list] == [
         ("CANCELLED", "1")
