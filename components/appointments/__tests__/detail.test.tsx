@@ -87,7 +87,7 @@ describe('earlier visits', () => {
   test('give the visit number and the last date', async () => {
     await renderDetail({}, buildHistory());
 
-    expect(screen.getByText('2nd recorded visit · last on 15 Dec 2026')).toBeOnTheScreen();
+    expect(screen.getByText('2nd visit · last on 15 Dec 2026')).toBeOnTheScreen();
   });
 
   test('are not ruled out for a client without recorded ones', async () => {
