@@ -1,25 +1,21 @@
 import { MutationObserver, type QueryClient } from '@tanstack/react-query';
-import { t } from 'i18next';
 
 import type { Credentials } from '@/services/api/credentials';
 import { CachePersister } from '@/services/cache/CachePersister';
 import { refreshAppointment, refreshCache, refreshRecord } from '@/services/cache/cacheRefresh';
-import { getCachedAppointments } from '@/services/cache/cacheUpdates';
-import { clientsQuery, fetchIsClientDeleted } from '@/services/cache/queries';
-import { offlineQueryKeys } from '@/services/cache/queryKeys';
+import { clientsQuery } from '@/services/cache/queries';
 import { startQueryRetries } from '@/services/cache/queryRetries';
 import { bookingEvents } from '@/services/events/bookingEvents';
 import { openEventStream } from '@/services/events/eventStream';
+import { ClientEraser } from '@/services/session/ClientEraser';
 import type { EncryptedStorage } from '@/services/storage/EncryptedStorage';
 import { StoredMap } from '@/services/storage/StoredMap';
 import { sendWrite } from '@/services/writes/sendWrite';
 import { WriteQueue } from '@/services/writes/WriteQueue';
-import type { Appointment, ChangedResource, StreamEvent } from '@/types/models';
+import type { ChangedResource, StreamEvent } from '@/types/models';
 import type { RejectedWrite, StoredDraft, Write } from '@/types/writes';
-import { eraseClientFromWrite, listWriteClientIds } from '@/utils/clientErasure';
 import { Emitter } from '@/utils/emitter';
 import { Mutex } from '@/utils/mutex';
-import { listEffects, projectRecords } from '@/utils/projection';
 
 export const writeRejections = new Emitter<RejectedWrite>();
 
@@ -27,6 +23,7 @@ export const writeRejections = new Emitter<RejectedWrite>();
 export class AccountData {
   readonly writeQueue: WriteQueue;
   private readonly cachePersister: CachePersister;
+  private readonly clientEraser: ClientEraser;
   /** Orders writes and record refreshes, so that an older answer never replaces a newer one. */
   private readonly mutex = new Mutex();
   private isSynchronizing = false;
@@ -48,6 +45,9 @@ export class AccountData {
         void this.synchronize();
       },
     });
+    this.clientEraser = new ClientEraser(queryClient, this.writeQueue, drafts, (task) =>
+      this.runWhileOpen(task),
+    );
   }
 
   static async open(
@@ -101,7 +101,7 @@ export class AccountData {
   async enqueueWrite(write: Write): Promise<void> {
     await this.writeQueue.enqueue(write);
     // The write is stored, so this must not fail it. `sendWrite` repeats the erasure.
-    await Promise.allSettled([this.applyClientDeletion(write)]);
+    await Promise.allSettled([this.clientEraser.applyClientDeletion(write)]);
   }
 
   refreshRecord(resource: ChangedResource, recordId: string | null): Promise<void> {
@@ -116,7 +116,7 @@ export class AccountData {
     this.isSynchronizing = false;
     this.refreshAll();
     // After a failure, the next synchronization checks again.
-    await Promise.allSettled([this.eraseDeletedClients()]);
+    await Promise.allSettled([this.clientEraser.eraseDeletedClients()]);
   }
 
   private refreshAll(): void {
@@ -147,58 +147,7 @@ export class AccountData {
     await refreshRecord(this.queryClient, 'clients', clientId);
     const clients = this.queryClient.getQueryData(clientsQuery.queryKey);
     if (!clients || clients.some(({ id }) => id === clientId)) return;
-    await this.eraseClient(clientId);
-  }
-
-  /** For a deletion whose event was missed, or that preceded the rejection of a write. */
-  private async eraseDeletedClients(): Promise<void> {
-    for (const write of this.writeQueue.rejectedWrites) {
-      // A deletion that is blocked by the client's rejected create is never sent.
-      if (write.rejection.blockedBy) await this.applyClientDeletion(write);
-    }
-    const clientIds = new Set([
-      ...this.writeQueue.rejectedWrites.flatMap(listWriteClientIds),
-      ...this.drafts.listKeys().flatMap((key) => this.drafts.get(key)?.clientId ?? []),
-    ]);
-    for (const clientId of clientIds) {
-      // Exclusive, so that the client's create is not sent between the two requests of the check.
-      await this.runWhileOpen(async () => {
-        if (!(await fetchIsClientDeleted(clientId))) return;
-        // The event of a reassignment may have been missed too.
-        await this.queryClient.refetchQueries(
-          { queryKey: offlineQueryKeys.appointments },
-          { cancelRefetch: false, throwOnError: true },
-        );
-        await this.eraseClient(clientId);
-      });
-    }
-  }
-
-  private async applyClientDeletion(write: Write): Promise<void> {
-    if (write.action === 'delete' && write.resource === 'clients')
-      await this.eraseClient(write.record.id);
-  }
-
-  /** Erases the client's drafts and rejected writes. Those of a reassigned appointment follow it. */
-  private async eraseClient(clientId: string): Promise<void> {
-    const appointments = projectRecords(
-      getCachedAppointments(this.queryClient),
-      listEffects(this.writeQueue.pendingWrites, 'appointments'),
-    );
-    await this.eraseClientDrafts(clientId, appointments);
-    await this.writeQueue.updateRejected((write) =>
-      eraseClientFromWrite(write, clientId, appointments, t('common.deletedClient')),
-    );
-  }
-
-  private async eraseClientDrafts(clientId: string, appointments: Appointment[]): Promise<void> {
-    for (const key of this.drafts.listKeys()) {
-      const draft = this.drafts.get(key);
-      const ownerId = appointments.find(({ id }) => key.includes(id))?.client_id ?? draft?.clientId;
-      if (ownerId === clientId || key.includes(clientId)) await this.drafts.delete(key);
-      else if (draft?.clientId === clientId)
-        await this.drafts.set(key, { ...draft, clientId: ownerId });
-    }
+    await this.clientEraser.eraseClient(clientId);
   }
 
   /** Clears the drafts whose key contains `recordId`. */
@@ -215,6 +164,6 @@ export class AccountData {
     await mutation.mutate();
     // Otherwise a kill could leave the change neither in the queue nor in the stored cache.
     await this.cachePersister.flush();
-    await this.applyClientDeletion(write);
+    await this.clientEraser.applyClientDeletion(write);
   }
 }
