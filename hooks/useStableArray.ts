@@ -2,6 +2,7 @@ import { useState } from 'react';
 
 type OptionalArray = readonly unknown[] | undefined;
 
+/** Not zustand's `shallow`, which copies both arrays into maps: a search compares thousands. */
 function areItemsEqual(first: OptionalArray, second: OptionalArray): boolean {
   if (first === second) return true;
   if (!first || first.length !== second?.length) return false;
