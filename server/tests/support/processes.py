@@ -1,5 +1,6 @@
 import asyncio
 import os
+import re
 import socket
 import sys
 
@@ -9,14 +10,15 @@ from dev.databases import SERVER_DIRECTORY
 from tests.support.settings import ENVIRONMENT
 
 TIMEOUT_SECONDS = 120
+URL_PATTERN = re.compile(r"Uvicorn running on (http://\S+) ")
 
 
-async def wait_until(is_satisfied):
-    """Poll an async predicate until it holds."""
+async def wait_until(read_result):
+    """Poll an async function until its result is truthy, and return that result."""
     async with asyncio.timeout(TIMEOUT_SECONDS):
         while True:
-            if await is_satisfied():
-                return
+            if result := await read_result():
+                return result
             await asyncio.sleep(0.05)
 
 
@@ -26,12 +28,14 @@ def find_free_port():
 
 
 class ApiProcess:
-    """A uvicorn process on a loopback port. It can be stopped and started again on that port."""
+    """A uvicorn process on a loopback port. It can be killed and started again.
+
+    The process picks its own port. A port chosen before the start can go to a parallel test's
+    process, which then answers this test's requests from another database.
+    """
 
     def __init__(self, database_url, now, log_path):
-        self.port = find_free_port()
-        self.url = f"http://127.0.0.1:{self.port}"
-        self.http = httpx.AsyncClient(base_url=self.url, timeout=TIMEOUT_SECONDS, trust_env=False)
+        self.http = httpx.AsyncClient(timeout=TIMEOUT_SECONDS, trust_env=False)
         self.log_path = log_path
         self.environment = {
             **os.environ,
@@ -42,23 +46,26 @@ class ApiProcess:
         self.process = None
 
     async def start(self):
-        with self.log_path.open("ab") as log_file:
+        with self.log_path.open("wb") as log_file:
             self.process = await asyncio.create_subprocess_exec(
-                *(sys.executable, "-m", "uvicorn", "--port", str(self.port)),
+                *(sys.executable, "-m", "uvicorn", "--port", "0"),
                 *("--factory", "tests.support.process_app:create_process_app"),
                 cwd=SERVER_DIRECTORY,
                 env=self.environment,
                 stdout=log_file,
                 stderr=log_file,
             )
+        self.http.base_url = await wait_until(self._read_url)
         await wait_until(self.is_healthy)
 
+    async def _read_url(self):
+        log = self.log_path.read_text()
+        assert self.process.returncode is None, log
+        match = URL_PATTERN.search(log)
+        return match and match[1]
+
     async def is_healthy(self):
-        assert self.process.returncode is None, self.log_path.read_text()
-        try:
-            return (await self.http.get("/health")).is_success
-        except httpx.ConnectError:
-            return False
+        return (await self.http.get("/health")).is_success
 
     async def kill(self):
         if self.process is not None and self.process.returncode is None:

@@ -21,7 +21,7 @@ class EventStream:
 @asynccontextmanager
 async def open_event_stream(process, headers):
     async with process.http.stream("GET", "/events", headers=headers) as response:
-        assert response.status_code == 200
+        assert response.status_code == 200, (await response.aread(), process.log_path.read_text())
         stream = EventStream(response)
         assert await anext(stream.lines) == ": connected"
         yield stream
