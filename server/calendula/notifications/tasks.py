@@ -5,16 +5,11 @@ import logging
 from collections.abc import Awaitable, Callable
 
 from celery import Celery, signals
-from sqlalchemy import text
+from sqlalchemy import make_url, text
 
 from calendula.clock import Clock, read_system_clock
 from calendula.config import Settings
-from calendula.database import (
-    SessionFactory,
-    build_driver_url,
-    create_database_engine,
-    create_session_factory,
-)
+from calendula.database import SessionFactory, create_database_engine, create_session_factory
 from calendula.logs import configure_logging
 from calendula.models import load_metadata
 from calendula.notifications.delivery import deliver_due_emails, purge_finished_emails
@@ -70,12 +65,15 @@ def create_celery_app(settings: Settings, clock: Clock = read_system_clock) -> C
         lambda session_factory: purge_finished_emails(session_factory, clock()),
     )
     if settings.broker_url is None:
+        app.conf.broker_transport = "calendula.notifications.broker_transport:ReconnectingTransport"
         schedule_job("purge_broker_messages", PURGE_INTERVAL_SECONDS, purge_broker_messages)
     return app
 
 
 def _build_database_broker_url(settings: Settings) -> str:
-    return f"sqla+{build_driver_url(settings.database_url).render_as_string(hide_password=False)}"
+    """Omit the driver, since Kombu reads `a+b://` as transport `a`. The default is psycopg."""
+    url = make_url(settings.database_url).set(drivername="postgresql")
+    return url.render_as_string(hide_password=False)
 
 
 def _configure_worker_logging(**_: object) -> None:

@@ -9,6 +9,7 @@ from sqlalchemy import text
 from calendula.clock import read_system_clock
 from dev.databases import connect_to_server, get_database_name
 from tests.faults.traffic import BookingTraffic, ReconnectingStream
+from tests.support.locks import wait_for_blocked_query
 from tests.support.processes import wait_until
 from tests.support.worker import WorkerProcess
 
@@ -80,18 +81,8 @@ def suspend_booking(session_factory):
     @asynccontextmanager
     async def suspend():
         async with session_factory.begin() as session:
-
-            async def is_booking_blocked():
-                await session.execute(text("SELECT pg_stat_clear_snapshot()"))
-                return await session.scalar(
-                    text(
-                        "SELECT count(*) FROM pg_stat_activity WHERE datname = current_database()"
-                        " AND wait_event_type = 'Lock' AND query LIKE 'INSERT INTO outbox_emails%'"
-                    )
-                )
-
             await session.execute(text("LOCK TABLE outbox_emails IN SHARE MODE"))
-            await wait_until(is_booking_blocked)
+            await wait_for_blocked_query(session, "INSERT INTO outbox_emails")
             yield session
 
     return suspend

@@ -1,11 +1,12 @@
 """The production worker, as a real process on the PostgreSQL broker."""
 
 import pytest
-from sqlalchemy import select, text
+from sqlalchemy import func, select, text
 
 from calendula.clock import read_system_clock
 from calendula.notifications.models import EmailStatus, OutboxEmail
 from calendula.notifications.tasks import purge_broker_messages
+from tests.support.locks import wait_for_blocked_query
 from tests.support.processes import wait_until
 from tests.support.worker import WorkerProcess
 
@@ -38,6 +39,17 @@ def wait_for_emails(smtp_catcher):
     return wait
 
 
+@pytest.fixture
+async def send_first_email(worker, factory, queue_confirmation):
+    """Wait for the commit too: a fault between the send and its commit repeats the email."""
+
+    async def is_outbox_sent():
+        return set(await factory.fetch_all(select(OutboxEmail.status))) == {EmailStatus.SENT}
+
+    await queue_confirmation()
+    await wait_until(is_outbox_sent)
+
+
 async def test_worker_sends_a_queued_email(
     worker, queue_confirmation, wait_for_emails, smtp_catcher
 ):
@@ -67,15 +79,8 @@ async def test_email_arrives_after_the_worker_is_killed_during_its_send(
 
 
 async def test_worker_resumes_after_its_database_connections_are_cut(
-    worker, factory, queue_confirmation, wait_for_emails, smtp_catcher
+    send_first_email, factory, queue_confirmation, wait_for_emails, smtp_catcher
 ):
-    async def is_outbox_sent():
-        return set(await factory.fetch_all(select(OutboxEmail.status))) == {EmailStatus.SENT}
-
-    await queue_confirmation()
-    # A cut between the send and its commit would repeat the first email.
-    await wait_until(is_outbox_sent)
-
     terminated = await factory.fetch_all(
         text(
             "SELECT pg_terminate_backend(pid) FROM pg_stat_activity"
@@ -86,6 +91,40 @@ async def test_worker_resumes_after_its_database_connections_are_cut(
     await wait_for_emails(2)
 
     assert terminated
+    assert smtp_catcher.emails[-1].recipients != smtp_catcher.emails[0].recipients
+
+
+async def test_worker_resumes_after_a_cut_during_a_broker_poll(
+    send_first_email, session_factory, queue_confirmation, wait_for_emails, smtp_catcher
+):
+    async with session_factory.begin() as session:
+        await session.execute(text("LOCK TABLE kombu_message"))
+        backend_pid = await wait_for_blocked_query(session, "SELECT kombu_message")
+        await session.execute(select(func.pg_terminate_backend(backend_pid)))
+
+    await queue_confirmation()
+    await wait_for_emails(2)
+
+    assert smtp_catcher.emails[-1].recipients != smtp_catcher.emails[0].recipients
+
+
+async def test_worker_starts_while_another_process_creates_the_broker_queue(
+    send_first_email, worker, session_factory, queue_confirmation, wait_for_emails, smtp_catcher
+):
+    await worker.kill()
+    async with session_factory.begin() as session:
+        await session.execute(text("TRUNCATE kombu_queue CASCADE"))
+
+    async with session_factory.begin() as session:
+        await session.execute(
+            text("INSERT INTO kombu_queue VALUES (nextval('queue_id_sequence'), 'celery')")
+        )
+        await worker.start()
+        await wait_for_blocked_query(session, "INSERT INTO kombu_queue")
+
+    await queue_confirmation()
+    await wait_for_emails(2)
+
     assert smtp_catcher.emails[-1].recipients != smtp_catcher.emails[0].recipients
 
 
