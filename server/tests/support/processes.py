@@ -1,16 +1,15 @@
 import asyncio
 import os
-import re
 import socket
 import sys
 
 import httpx
 
 from dev.databases import SERVER_DIRECTORY
+from dev.uvicorn_log import find_listening_port
 from tests.support.settings import ENVIRONMENT
 
 TIMEOUT_SECONDS = 120
-URL_PATTERN = re.compile(r"Uvicorn running on (http://\S+) ")
 
 
 async def wait_until(read_result):
@@ -28,11 +27,7 @@ def find_free_port():
 
 
 class ApiProcess:
-    """A uvicorn process on a loopback port. It can be killed and started again.
-
-    The process picks its own port. A port chosen before the start can go to a parallel test's
-    process, which then answers this test's requests from another database.
-    """
+    """A uvicorn process on a loopback port. It can be killed and started again, on a new port."""
 
     def __init__(self, database_url, now, log_path):
         self.http = httpx.AsyncClient(timeout=TIMEOUT_SECONDS, trust_env=False)
@@ -55,14 +50,14 @@ class ApiProcess:
                 stdout=log_file,
                 stderr=log_file,
             )
-        self.http.base_url = await wait_until(self._read_url)
+        port = await wait_until(self._read_port)
+        self.http.base_url = f"http://127.0.0.1:{port}"
         await wait_until(self.is_healthy)
 
-    async def _read_url(self):
+    async def _read_port(self):
         log = self.log_path.read_text()
         assert self.process.returncode is None, log
-        match = URL_PATTERN.search(log)
-        return match and match[1]
+        return find_listening_port(log)
 
     async def is_healthy(self):
         return (await self.http.get("/health")).is_success
