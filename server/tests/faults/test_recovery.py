@@ -100,12 +100,16 @@ async def test_smtp_server_is_stopped_for_a_while(
 async def test_database_refuses_connections_for_a_while(
     run_traffic, refuse_connections, worker, traffic, stream, assert_nothing_lost_or_doubled
 ):
-    async def has_beat_failed():
-        return "Couldn't apply scheduled task" in worker.log_path.read_text()
+    def count_beat_failures():
+        return worker.log_path.read_text().count("Couldn't apply scheduled task")
+
+    async def have_beat_and_a_booking_failed():
+        return count_beat_failures() > previous_failure_count and traffic.retry_count > 0
 
     async with run_traffic():
+        previous_failure_count = count_beat_failures()
         with refuse_connections():
-            await wait_until(has_beat_failed)
+            await wait_until(have_beat_and_a_booking_failed)
 
     assert traffic.retry_count > 0
     assert stream.disconnection_count > 0

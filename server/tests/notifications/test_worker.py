@@ -85,6 +85,7 @@ async def test_worker_resumes_after_its_database_connections_are_cut(
         text(
             "SELECT pg_terminate_backend(pid) FROM pg_stat_activity"
             " WHERE datname = current_database() AND pid <> pg_backend_pid()"
+            " AND backend_type = 'client backend'"
         )
     )
     await queue_confirmation()
