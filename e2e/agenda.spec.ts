@@ -150,6 +150,9 @@ test('dragging an appointment to 14:00 and confirming keeps its duration', async
 test.describe('with the phone in Los Angeles and the practice in Paris', () => {
   test.use({ timezoneId: 'America/Los_Angeles' });
 
+  // A week that holds today opens at the current hour, which can leave the blocks off screen.
+  test.beforeEach(({ page }) => page.clock.setSystemTime('2027-01-04T12:00:00Z'));
+
   for (const { saturday, sunday, expectedStart } of [
     { saturday: '2027-03-27', sunday: '2027-03-28', expectedStart: '2027-03-28T12:00:00Z' },
     { saturday: '2027-10-30', sunday: '2027-10-31', expectedStart: '2027-10-31T13:00:00Z' },
