@@ -9,7 +9,7 @@ from sqlalchemy import text
 from calendula.clock import read_system_clock
 from dev.databases import connect_to_server, get_database_name
 from tests.faults.traffic import BookingTraffic, ReconnectingStream
-from tests.support.locks import wait_for_blocked_query
+from tests.support.connections import wait_for_blocked_query
 from tests.support.processes import wait_until
 from tests.support.worker import WorkerProcess
 

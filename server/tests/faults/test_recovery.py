@@ -3,10 +3,11 @@
 import asyncio
 
 import pytest
-from sqlalchemy import select, text
+from sqlalchemy import select
 
 from calendula.appointments.models import Appointment
 from calendula.notifications.models import EmailStatus, OutboxEmail
+from tests.support.connections import terminate_other_connections
 from tests.support.processes import wait_until
 
 
@@ -48,13 +49,7 @@ async def test_database_connections_are_cut_during_a_booking(
     run_traffic, suspend_booking, traffic, stream, assert_nothing_lost_or_doubled
 ):
     async with run_traffic(), suspend_booking() as session:
-        await session.execute(
-            text(
-                "SELECT pg_terminate_backend(pid) FROM pg_stat_activity"
-                " WHERE datname = current_database() AND pid <> pg_backend_pid()"
-                " AND backend_type = 'client backend'"
-            )
-        )
+        await terminate_other_connections(session)
 
     assert traffic.retry_count > 0
     assert stream.disconnection_count > 0

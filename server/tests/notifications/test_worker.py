@@ -6,7 +6,7 @@ from sqlalchemy import func, select, text
 from calendula.clock import read_system_clock
 from calendula.notifications.models import EmailStatus, OutboxEmail
 from calendula.notifications.tasks import purge_broker_messages
-from tests.support.locks import wait_for_blocked_query
+from tests.support.connections import terminate_other_connections, wait_for_blocked_query
 from tests.support.processes import wait_until
 from tests.support.worker import WorkerProcess
 
@@ -79,19 +79,14 @@ async def test_email_arrives_after_the_worker_is_killed_during_its_send(
 
 
 async def test_worker_resumes_after_its_database_connections_are_cut(
-    send_first_email, factory, queue_confirmation, wait_for_emails, smtp_catcher
+    send_first_email, session_factory, queue_confirmation, wait_for_emails, smtp_catcher
 ):
-    terminated = await factory.fetch_all(
-        text(
-            "SELECT pg_terminate_backend(pid) FROM pg_stat_activity"
-            " WHERE datname = current_database() AND pid <> pg_backend_pid()"
-            " AND backend_type = 'client backend'"
-        )
-    )
+    async with session_factory() as session:
+        terminated_count = await terminate_other_connections(session)
     await queue_confirmation()
     await wait_for_emails(2)
 
-    assert terminated
+    assert terminated_count > 0
     assert smtp_catcher.emails[-1].recipients != smtp_catcher.emails[0].recipients
 
 

@@ -17,3 +17,15 @@ async def wait_for_blocked_query(session, query_prefix):
         return await session.scalar(_BLOCKED_BACKENDS_QUERY, {"query_prefix": query_prefix})
 
     return await wait_until(find_backend_pid)
+
+
+async def terminate_other_connections(session):
+    """Cut the database's other client connections, and return their count."""
+    result = await session.execute(
+        text(
+            "SELECT pg_terminate_backend(pid) FROM pg_stat_activity"
+            " WHERE datname = current_database() AND pid <> pg_backend_pid()"
+            " AND backend_type = 'client backend'"
+        )
+    )
+    return len(result.all())
